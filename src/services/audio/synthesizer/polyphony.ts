@@ -1,0 +1,31 @@
+import { scheduleEnvelopes, type Note } from './note';
+
+const MAX_HELD_NOTE_COUNT = 16;
+
+function getStealTimes(notes: readonly Note[]): Map<Note, number> {
+  const stealTimes = new Map<Note, number>();
+  if (notes.length <= MAX_HELD_NOTE_COUNT) return stealTimes;
+  let heldNotes: Note[] = [];
+  for (const note of notes) {
+    heldNotes = [...heldNotes, note].filter(({ offTime }) => offTime > note.onTime);
+    const stolenNote = heldNotes.length > MAX_HELD_NOTE_COUNT ? heldNotes.shift() : undefined;
+    if (stolenNote) stealTimes.set(stolenNote, note.onTime);
+  }
+  return stealTimes;
+}
+
+/**
+ * Steals the oldest held note wherever the limit is exceeded. `notes` is ordered by `onTime`.
+ * Steals from `earliestTime` on are planned anew, because a live note, a release or a cancelled layer
+ * can move a scheduled steal or make it unnecessary.
+ */
+export function limitPolyphony(notes: readonly Note[], earliestTime: number): void {
+  const activeNotes = notes.filter(({ offTime, stealTime }) => Math.min(offTime, stealTime) >= earliestTime);
+  const stealTimes = getStealTimes(activeNotes);
+  for (const note of activeNotes) {
+    const stealTime = stealTimes.get(note) ?? Infinity;
+    if (stealTime === note.stealTime) continue;
+    note.stealTime = stealTime;
+    scheduleEnvelopes(note, earliestTime);
+  }
+}
