@@ -1,6 +1,6 @@
 import type { BaseAudioContext } from 'react-native-audio-api';
 
-import type { NodeConstructors } from '../audioApi';
+import type { GraphConstructors } from '../audioApi';
 import type { Register, Stop } from '../stops/Stop';
 import { getVoicing } from '../voicing/getVoicing';
 import { createWaveCache } from '../voicing/waveCache';
@@ -30,7 +30,7 @@ function getDistanceFromCenter({ minMidi, maxMidi }: Register): number {
 
 /** Builds the whole audio graph on `context`. It ignores the context's state, so it also renders offline. */
 export function createSynthesizer(
-  constructors: NodeConstructors,
+  constructors: GraphConstructors,
   context: BaseAudioContext,
   { volume, hasReverb }: SynthesizerOptions,
 ) {
@@ -39,7 +39,7 @@ export function createSynthesizer(
   const room = createRoom(factory, output.input, hasReverb);
   const click = createClick(factory, output.input);
   const timeline = createNoteTimeline(createVoicePool(factory, room.bus));
-  const waveCache = createWaveCache(context);
+  const waveCache = createWaveCache(factory);
   let preparationQueue: { stop: Stop; register: Register }[] = [];
 
   return {

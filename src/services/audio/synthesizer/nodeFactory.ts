@@ -1,6 +1,6 @@
 import type { AudioNode, BaseAudioContext, BiquadFilterOptions, DelayOptions } from 'react-native-audio-api';
 
-import type { NodeConstructors } from '../audioApi';
+import type { GraphConstructors } from '../audioApi';
 
 // A native node feeds two consumers only if it and they are 'explicit', which only a constructor can set.
 const MONO = { channelCount: 1, channelCountMode: 'explicit' } as const;
@@ -8,7 +8,7 @@ const STEREO = { channelCount: 2, channelCountMode: 'explicit' } as const;
 
 export type NodeFactory = ReturnType<typeof createNodeFactory>;
 
-export function createNodeFactory(constructors: NodeConstructors, context: BaseAudioContext) {
+export function createNodeFactory(constructors: GraphConstructors, context: BaseAudioContext) {
   // A native node needs a JavaScript reference for as long as it is in the graph.
   const retainedNodes: AudioNode[] = [];
 
@@ -26,6 +26,8 @@ export function createNodeFactory(constructors: NodeConstructors, context: BaseA
     createFilter: (options: BiquadFilterOptions) =>
       retainNode(new constructors.BiquadFilterNode(context, { ...MONO, ...options })),
     createPanner: (pan: number) => retainNode(new constructors.StereoPannerNode(context, { pan })),
+    createWave: (real: Float32Array, imag: Float32Array) =>
+      new constructors.PeriodicWave(context, { real, imag, disableNormalization: true }),
     createOscillator: () => retainNode(context.createOscillator()),
     createBufferSource: () => retainNode(context.createBufferSource()),
     createConstantSource: () => retainNode(context.createConstantSource()),

@@ -1,6 +1,7 @@
-import type { BaseAudioContext, PeriodicWave } from 'react-native-audio-api';
+import type { PeriodicWave } from 'react-native-audio-api';
 
 import type { Register, SinePartial, Stop } from '../stops/Stop';
+import type { NodeFactory } from '../synthesizer/nodeFactory';
 import { getSpectrum, scalePartials } from './spectrum';
 
 const MIN_DETUNED_RATIO = 3;
@@ -24,11 +25,7 @@ export interface RegisterWaveforms {
 
 export type WaveCache = ReturnType<typeof createWaveCache>;
 
-function createWave(
-  context: BaseAudioContext,
-  partials: readonly SinePartial[],
-  phaseOffset = 0,
-): PeriodicWave {
+function createWave(factory: NodeFactory, partials: readonly SinePartial[], phaseOffset = 0): PeriodicWave {
   const length = Math.max(1, ...partials.map(({ ratio }) => ratio)) + 1;
   const real = new Float32Array(length);
   const imag = new Float32Array(length);
@@ -37,12 +34,12 @@ function createWave(
     real[ratio] = gain * Math.sin(phase);
     imag[ratio] = gain * Math.cos(phase);
   }
-  return context.createPeriodicWave(real, imag, { disableNormalization: true });
+  return factory.createWave(real, imag);
 }
 
 /** A native wave takes 590 KB and about 1 ms to build, so a register's waves are built once, on first use. */
-export function createWaveCache(context: BaseAudioContext) {
-  const sineWave = createWave(context, [{ ratio: 1, gain: 1 }]);
+export function createWaveCache(factory: NodeFactory) {
+  const sineWave = createWave(factory, [{ ratio: 1, gain: 1 }]);
   const waveformsByRegister = new Map<Register, RegisterWaveforms>();
 
   function splitIntoRanks(spectrum: readonly SinePartial[]): RegisterWaveforms {
@@ -50,8 +47,8 @@ export function createWaveCache(context: BaseAudioContext) {
     const upperPartials = spectrum.filter(({ ratio }) => ratio >= MIN_DETUNED_RATIO);
     const tunedPartials = scalePartials(upperPartials, Math.sqrt(1 - DETUNED_POWER_SHARE));
     return {
-      base: { wave: createWave(context, [...lowerPartials, ...tunedPartials]), gain: 1 },
-      upper: { wave: createWave(context, upperPartials, Math.PI / 2), gain: Math.sqrt(DETUNED_POWER_SHARE) },
+      base: { wave: createWave(factory, [...lowerPartials, ...tunedPartials]), gain: 1 },
+      upper: { wave: createWave(factory, upperPartials, Math.PI / 2), gain: Math.sqrt(DETUNED_POWER_SHARE) },
     };
   }
 
@@ -59,7 +56,7 @@ export function createWaveCache(context: BaseAudioContext) {
     const overtones = spectrum.filter(({ ratio }) => ratio > 1);
     return {
       base: { wave: sineWave, gain: spectrum.find(({ ratio }) => ratio === 1)?.gain ?? 0 },
-      upper: { wave: createWave(context, overtones), gain: 1 },
+      upper: { wave: createWave(factory, overtones), gain: 1 },
     };
   }
 
@@ -67,7 +64,7 @@ export function createWaveCache(context: BaseAudioContext) {
     const spectrum = getSpectrum(stop, register);
     if (stop.rankDetuneCents !== undefined) return splitIntoRanks(spectrum);
     if (stop.reedAmount < 1) return splitOffFundamental(spectrum);
-    return { base: { wave: createWave(context, spectrum), gain: 1 } };
+    return { base: { wave: createWave(factory, spectrum), gain: 1 } };
   }
 
   return {
