@@ -1,0 +1,8 @@
+/** `inactive` is iOS only: the app is visible behind a system panel or the app switcher. */
+export type AppStatus = 'active' | 'inactive' | 'background';
+
+export interface Device {
+  /** Returns the unsubscribe function. */
+  subscribeToAppStatus(listener: (status: AppStatus) => void): () => void;
+  setKeepAwake(isEnabled: boolean): void;
+}
