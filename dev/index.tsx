@@ -1,0 +1,23 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+import { App } from '../App';
+import { createDeviceServices } from '../src/services/createDeviceServices';
+import { startAfterUserGesture } from './browserAudio';
+import { ComputerKeyboard } from './ComputerKeyboard';
+import { applyScenario } from './scenarios';
+
+const deviceServices = createDeviceServices();
+
+if (Platform.OS === 'web') {
+  const services = applyScenario(new URLSearchParams(window.location.search).get('scenario'), {
+    ...deviceServices,
+    audioEngine: startAfterUserGesture(deviceServices.audioEngine),
+  });
+  registerRootComponent(() => (
+    <App services={services}>
+      <ComputerKeyboard />
+    </App>
+  ));
+} else {
+  registerRootComponent(() => <App services={deviceServices} />);
+}

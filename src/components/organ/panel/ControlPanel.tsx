@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { clampNumber } from '../../../domain/math';
+import { useLayout } from '../../../hooks/useLayout';
+import { useAudioStore } from '../../../hooks/useStores';
+import { colors } from '../../../theme/tokens';
+import { Caption } from '../../common/AppText';
+import type { GradientStop } from '../../common/GradientFill';
+import { WoodSurface } from '../WoodSurface';
+import { AudioBanner } from './AudioBanner';
+import { OctaveSwitch } from './OctaveSwitch';
+import { StopKnob } from './StopKnob';
+import { StopLabel } from './StopLabel';
+import { VolumeSlider } from './VolumeSlider';
+
+const SHADING: GradientStop[] = [
+  [0, colors.accentLight, 0.14],
+  [0.2, colors.black, 0],
+  [0.7, colors.black, 0.08],
+  [1, colors.black, 0.45],
+];
+
+function CaptionedControl({ caption, children }: { caption: string; children: ReactNode }) {
+  return (
+    <View className="gap-2">
+      <View aria-hidden className="items-center">
+        <Caption color={colors.onWood}>{caption}</Caption>
+      </View>
+      <View className="h-12 justify-center">{children}</View>
+    </View>
+  );
+}
+
+export function ControlPanel() {
+  const { panel, sidePadding, contentWidth } = useLayout();
+  const hasAudioFailed = useAudioStore((state) => state.status === 'failed');
+  const isLarge = panel.variant === 'wide';
+
+  const stopControls = (
+    <View className="flex-1 flex-row items-center" style={{ gap: isLarge ? 16 : 6 }}>
+      <StopKnob size={isLarge ? 112 : 66} />
+      <StopLabel isLarge={isLarge} />
+    </View>
+  );
+  const octaveSwitch = <OctaveSwitch isLarge={isLarge} />;
+  // The banner takes the volume's slot, so it covers neither a key nor the display.
+  const volumeControl = (
+    <View style={{ width: isLarge ? 184 : clampNumber(contentWidth * 0.2, 124, 170) }}>
+      {hasAudioFailed ? <AudioBanner isLarge={isLarge} /> : <VolumeSlider />}
+    </View>
+  );
+
+  return (
+    <View className="border-t-[3px] border-brass" style={{ height: panel.height }}>
+      <WoodSurface shading={SHADING} />
+      <View className="flex-1 justify-center" style={{ paddingHorizontal: sidePadding }}>
+        {panel.variant === 'wide' && (
+          <View className="flex-row items-center gap-7">
+            {stopControls}
+            <CaptionedControl caption="Octave">{octaveSwitch}</CaptionedControl>
+            <CaptionedControl caption="Volume">{volumeControl}</CaptionedControl>
+          </View>
+        )}
+        {panel.variant === 'compact' && (
+          <View className="flex-row items-center gap-1.5">
+            {stopControls}
+            {octaveSwitch}
+            {volumeControl}
+          </View>
+        )}
+        {panel.variant === 'stacked' && (
+          <View className="gap-1.5">
+            <View className="flex-row items-center gap-1">
+              {stopControls}
+              {volumeControl}
+            </View>
+            <View className="flex-row justify-between px-1">{octaveSwitch}</View>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useStores } from './useStores';
+
+/** Keeps the screen awake while the calling screen has the focus, and releases the keys when it loses it. */
+export function useInstrumentFocus(): void {
+  const { lifecycle } = useStores();
+  useFocusEffect(
+    useCallback(() => {
+      lifecycle.getState().focusInstrument();
+      return lifecycle.getState().blurInstrument;
+    }, [lifecycle]),
+  );
+}

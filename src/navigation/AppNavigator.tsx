@@ -1,0 +1,21 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { OrganScreen } from '../screens/OrganScreen';
+import { colors } from '../theme/tokens';
+import type { RouteParameters } from './routes';
+
+const Stack = createNativeStackNavigator<RouteParameters>();
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
+
+/** An edge swipe would cancel a glissando, so screens with keys have no swipe-back. */
+const INSTRUMENT_OPTIONS = { gestureEnabled: false, animation: 'fade' } as const;
+
+export function AppNavigator() {
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ formatter: () => 'Pipsqueak' }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, autoHideHomeIndicator: true }}>
+        <Stack.Screen name="Organ" component={OrganScreen} options={INSTRUMENT_OPTIONS} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

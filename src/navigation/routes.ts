@@ -1,0 +1,3 @@
+export type RouteParameters = {
+  Organ: undefined;
+};
