@@ -84,8 +84,8 @@ export const MIXTURE_3: Stop = {
   attackMs: 35,
   releaseMs: 20,
   reedAmount: 0,
-  levelDb: -4,
-  chiffDb: -20,
+  levelDb: -3,
+  chiffDb: -23,
   rankDetuneCents: 1.5,
   registers: [
     { minMidi: 24, maxMidi: 42, partials: PARTIALS.c2 },

@@ -19,10 +19,10 @@ export const SUB_BASS_16: Stop = {
   levelDb: 1,
   chiffDb: -16,
   registers: [
-    { minMidi: 24, maxMidi: 34, partials: PARTIALS.c2, reinforcementDb: -11 },
-    { minMidi: 35, maxMidi: 44, partials: PARTIALS.c2, reinforcementDb: -11 },
-    { minMidi: 45, maxMidi: 54, partials: PARTIALS.c3, reinforcementDb: -12 },
-    { minMidi: 55, maxMidi: 66, partials: PARTIALS.c4, reinforcementDb: -11 },
+    { minMidi: 24, maxMidi: 34, partials: PARTIALS.c2, reinforcementDb: -9 },
+    { minMidi: 35, maxMidi: 44, partials: PARTIALS.c2, reinforcementDb: -9 },
+    { minMidi: 45, maxMidi: 54, partials: PARTIALS.c3, reinforcementDb: -9 },
+    { minMidi: 55, maxMidi: 66, partials: PARTIALS.c4, reinforcementDb: -7 },
     // The measured pedal rank ends here; the stopped flute of the same pitch continues it.
     { minMidi: 67, maxMidi: 78, partials: STOPPED_FLUTE_PARTIALS.c4 },
     { minMidi: 79, maxMidi: 90, partials: STOPPED_FLUTE_PARTIALS.c5 },

@@ -36,7 +36,7 @@ export const TROMBONE_16: Stop = {
   reedAmount: 1,
   levelDb: -2,
   registers: [
-    { minMidi: 24, maxMidi: 34, partials: PARTIALS.c2, reinforcementDb: -10 },
+    { minMidi: 24, maxMidi: 34, partials: PARTIALS.c2, reinforcementDb: -3 },
     { minMidi: 35, maxMidi: 44, partials: PARTIALS.c2 },
     { minMidi: 45, maxMidi: 54, partials: PARTIALS.c3 },
     { minMidi: 55, maxMidi: 66, partials: PARTIALS.c4 },

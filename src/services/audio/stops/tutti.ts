@@ -38,8 +38,8 @@ export const TUTTI: Stop = {
   attackMs: 45,
   releaseMs: 25,
   reedAmount: 0.3,
-  levelDb: 0,
-  chiffDb: -20,
+  levelDb: -1,
+  chiffDb: -23,
   rankDetuneCents: 1.5,
   registers: [
     { minMidi: 24, maxMidi: 35, partials: PARTIALS.c2 },

@@ -9,7 +9,7 @@ import type { WaveCache, Waveform } from './waveCache';
 const C4_MIDI = 60;
 const CENTS_PER_OCTAVE = 1200;
 /** RMS level on the bus of a stop whose `levelDb` is 0. */
-const NOTE_LEVEL_DB = -17;
+const NOTE_LEVEL_DB = -18;
 /** Offsets the ear's rising sensitivity above C4. */
 const TREBLE_DB_PER_OCTAVE = -1.5;
 const CHIFF_TREBLE_DB_PER_OCTAVE = -6;
