@@ -150,6 +150,26 @@ it('reads 0 before the first start, and then the audio clock', async () => {
   expect(engine.now()).toBe(1.5);
 });
 
+describe('after a context is replaced at 5 s', () => {
+  beforeEach(async () => {
+    await engine.start();
+    fake.advanceTime(5);
+    fake.getContext().state = 'suspended';
+    await engine.start();
+  });
+
+  it('the clock continues', () => {
+    fake.advanceTime(1);
+    expect(engine.now()).toBe(6);
+  });
+
+  it("times are converted to the new context's clock", () => {
+    engine.noteOn(60, 'trumpet8', 0, 5.125);
+    engine.clickAt(5.25, false);
+    expect(fake.graph.riseTimes.slice(-2)).toEqual([0.125, 0.25]);
+  });
+});
+
 it('drops a note whose release came while the output had briefly stopped', async () => {
   await engine.start();
   const idleConnectionCount = fake.getConnectionCount();

@@ -67,6 +67,21 @@ it('creates no node for 5,000 notes', () => {
   expect(fake.graph.nodes).toHaveLength(nodeCount);
 });
 
+it('starts every note on time when four layers each play 40 notes a second', () => {
+  const onTimes = createRange(200).map((stepIndex) => 0.15 + stepIndex * 0.025);
+  const { riseTimes } = fake.graph;
+  for (const [stepIndex, onTime] of onTimes.entries()) {
+    for (const layer of createRange(4)) {
+      engine.noteOff(MIN_MIDI + ((stepIndex - 1) % KEY_COUNT), layer, onTime);
+      engine.noteOn(MIN_MIDI + (stepIndex % KEY_COUNT), 'trombone16', layer, onTime);
+    }
+    fake.advanceTime(0.025);
+  }
+  const startedOnTimes = onTimes.slice(0, -6);
+  const getNoteCount = (onTime: number) => riseTimes.filter((time) => time === onTime).length;
+  expect(startedOnTimes.map(getNoteCount)).toEqual(startedOnTimes.map(() => 4));
+});
+
 it('builds at most 96 waves for all keys of all stops', () => {
   playNotes(2 * KEY_COUNT * STOP_IDS.length);
   expect(fake.graph.waveCount).toBeLessThanOrEqual(96);

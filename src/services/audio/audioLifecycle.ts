@@ -16,8 +16,14 @@ export function createAudioLifecycle(
   let updateTimer: ReturnType<typeof setInterval> | undefined;
   /** The system stopped the output, so the graph may hold notes whose release it never received. */
   let isGraphStale = false;
+  /** The time that discarded contexts ran, which keeps the audio clock from jumping back. */
+  let clockOffset = 0;
   let isStartRequested = false;
   let lastTransition = Promise.resolve();
+
+  function getCurrentTime(): number {
+    return clockOffset + (context?.currentTime ?? 0);
+  }
 
   // Native graph calls fill a queue that drains only while rendering; a full queue hangs the JS thread.
   function getRunningSynthesizer(): Synthesizer | undefined {
@@ -39,6 +45,7 @@ export function createAudioLifecycle(
 
   async function discardContext(): Promise<void> {
     const discardedContext = context;
+    clockOffset = getCurrentTime();
     context = undefined;
     synthesizer = undefined;
     isGraphStale = false;
@@ -85,7 +92,8 @@ export function createAudioLifecycle(
 
   return {
     getRunningSynthesizer,
-    getCurrentTime: () => context?.currentTime ?? 0,
+    getCurrentTime,
+    convertToContextTime: (time = 0) => time - clockOffset,
     start(): Promise<void> {
       isStartRequested = true;
       return enqueueTransition(startOutput);

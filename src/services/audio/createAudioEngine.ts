@@ -11,7 +11,7 @@ export function createAudioEngine(audioApi: AudioApi): AudioEngine {
   const lifecycle = createAudioLifecycle(audioApi, (context) =>
     createSynthesizer(audioApi, context, { volume, hasReverb: true }),
   );
-  const { getRunningSynthesizer } = lifecycle;
+  const { convertToContextTime, getRunningSynthesizer } = lifecycle;
 
   return {
     async start() {
@@ -20,15 +20,16 @@ export function createAudioEngine(audioApi: AudioApi): AudioEngine {
     },
     suspend: lifecycle.suspend,
     now: lifecycle.getCurrentTime,
-    noteOn: (midi, stopId, layer, time) => getRunningSynthesizer()?.noteOn(midi, STOPS[stopId], layer, time),
-    noteOff: (midi, layer, time) => getRunningSynthesizer()?.noteOff(midi, layer, time),
+    noteOn: (midi, stopId, layer, time) =>
+      getRunningSynthesizer()?.noteOn(midi, STOPS[stopId], layer, convertToContextTime(time)),
+    noteOff: (midi, layer, time) => getRunningSynthesizer()?.noteOff(midi, layer, convertToContextTime(time)),
     cancelLayer: (layer) => getRunningSynthesizer()?.cancelLayer(layer),
     setStop: (stopId) => getRunningSynthesizer()?.prepareStop(STOPS[stopId]),
     setVolume(nextVolume) {
       volume = nextVolume;
       getRunningSynthesizer()?.setVolume(volume);
     },
-    clickAt: (time, accent) => getRunningSynthesizer()?.clickAt(time, accent),
+    clickAt: (time, accent) => getRunningSynthesizer()?.clickAt(convertToContextTime(time), accent),
     cancelClicks: () => getRunningSynthesizer()?.cancelClicks(),
     subscribeToInterruptions(listener) {
       // The library's web build returns no subscription.

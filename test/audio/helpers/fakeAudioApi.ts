@@ -1,6 +1,6 @@
 import type { AudioApi } from '../../../src/services/audio/audioApi';
 
-export interface FakeNode {
+interface FakeNode {
   options: { channelCountMode?: string };
   consumers: Set<FakeNode>;
 }
@@ -22,11 +22,14 @@ export function createFakeAudioManager() {
 
 /** A stand-in for the library that renders nothing. It records the graph, and has a manual clock and state. */
 export function createFakeAudioApi() {
-  const graph = { nodes: [] as FakeNode[], callCount: 0, waveCount: 0 };
+  const graph = { nodes: [] as FakeNode[], riseTimes: [] as number[], callCount: 0, waveCount: 0 };
   const countCall = () => void graph.callCount++;
   const createParam = () => ({
     cancelScheduledValues: countCall,
-    setTargetAtTime: countCall,
+    setTargetAtTime: (target: number, time: number) => {
+      if (target > 0) graph.riseTimes.push(time);
+      countCall();
+    },
     setValueAtTime: countCall,
   });
 

@@ -4,6 +4,7 @@ import * as webAudio from 'node-web-audio-api';
 import type { BaseAudioContext } from 'react-native-audio-api';
 
 import { createRange } from '../../../src/domain/math';
+import { DEFAULT_SETTINGS } from '../../../src/domain/settings/settings';
 import type { GraphConstructors } from '../../../src/services/audio/audioApi';
 import {
   createSynthesizer,
@@ -14,7 +15,6 @@ import {
 import { AnchoredGainNode } from './AnchoredGainNode';
 
 const DEFAULT_SAMPLE_RATE = 48_000;
-const DEFAULT_VOLUME = 0.8;
 /** The offline suspend() registers asynchronously, and fails if rendering has started by then. */
 const SUSPEND_REGISTRATION_MS = { fixed: 100, perStep: 0.1 };
 
@@ -73,7 +73,7 @@ export async function renderContextInSteps(
 }
 
 function createOfflineSynthesizer(context: OfflineAudioContext, options: RenderOptions): Synthesizer {
-  const { volume = DEFAULT_VOLUME, hasReverb = true } = options;
+  const { volume = DEFAULT_SETTINGS.volume, hasReverb = true } = options;
   return createSynthesizer(GRAPH_CONSTRUCTORS, asLibraryContext(context), { volume, hasReverb });
 }
 

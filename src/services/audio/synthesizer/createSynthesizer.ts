@@ -47,13 +47,13 @@ export function createSynthesizer(
       // Before the clock is read, since the first note of a register builds its waves.
       const voicing = getVoicing(stop, midi, waveCache);
       const clock = readClock(context);
-      timeline.addNote(midi, layer, voicing, getEventTime(clock, time), clock);
+      timeline.addNote(midi, layer, voicing, getEventTime(clock, time));
       timeline.commit(clock);
     },
 
     noteOff(midi: number, layer: number, time?: number): void {
       const clock = readClock(context);
-      timeline.endNote(midi, layer, getEventTime(clock, time), clock);
+      timeline.endNote(midi, layer, getEventTime(clock, time));
       timeline.commit(clock);
     },
 

@@ -30,6 +30,7 @@ export function getTiming({ onsetTime, offTime, stealTime, reclaimTime, voicing 
   };
 }
 
+/** `fromTime` is the first time that changed: the native library drops calls beyond 1,024 per audio callback. */
 export function scheduleEnvelopes(note: Note, fromTime: number): void {
   note.voice?.schedule(getTiming(note), fromTime);
 }

@@ -11,9 +11,9 @@ function isFinished(note: Note, { currentTime, earliestTime }: ClockReading): bo
     : Math.min(note.offTime, note.stealTime) < earliestTime;
 }
 
-function releaseNote(note: Note, offTime: number, earliestTime: number): void {
+function releaseNote(note: Note, offTime: number): void {
   note.offTime = offTime;
-  scheduleEnvelopes(note, earliestTime);
+  scheduleEnvelopes(note, offTime);
 }
 
 /** Tracks every note from its scheduling to the end of its release. `commit` must follow each change. */
@@ -30,18 +30,18 @@ export function createNoteTimeline(voicePool: VoicePool) {
     notes = notes.filter((note) => !removedNotes.includes(note));
   }
 
-  function endNote(midi: number, layer: number, offTime: number, { earliestTime }: ClockReading): void {
+  function endNote(midi: number, layer: number, offTime: number): void {
     const heldNote = notes.find(
       (note) => note.midi === midi && note.layer === layer && note.offTime === Infinity,
     );
-    if (heldNote) releaseNote(heldNote, offTime, earliestTime);
+    if (heldNote) releaseNote(heldNote, offTime);
   }
 
   return {
     endNote,
 
-    addNote(midi: number, layer: number, voicing: Voicing, onTime: number, clock: ClockReading): void {
-      endNote(midi, layer, onTime, clock);
+    addNote(midi: number, layer: number, voicing: Voicing, onTime: number): void {
+      endNote(midi, layer, onTime);
       const index = notes.findLastIndex((note) => note.onTime <= onTime) + 1;
       notes.splice(index, 0, {
         midi,
@@ -61,8 +61,7 @@ export function createNoteTimeline(voicePool: VoicePool) {
         currentTime,
       );
       for (const note of notes) {
-        if (note.layer === layer && note.offTime > earliestTime)
-          releaseNote(note, earliestTime, earliestTime);
+        if (note.layer === layer && note.offTime > earliestTime) releaseNote(note, earliestTime);
       }
     },
 

@@ -25,7 +25,8 @@ export function limitPolyphony(notes: readonly Note[], earliestTime: number): vo
   for (const note of activeNotes) {
     const stealTime = stealTimes.get(note) ?? Infinity;
     if (stealTime === note.stealTime) continue;
+    const changeTime = Math.min(stealTime, note.stealTime);
     note.stealTime = stealTime;
-    scheduleEnvelopes(note, earliestTime);
+    scheduleEnvelopes(note, changeTime);
   }
 }

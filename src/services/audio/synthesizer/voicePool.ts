@@ -32,7 +32,7 @@ function reclaimVoices(notes: readonly Note[], earliestTime: number): void {
   for (const note of releasedNotes.slice(0, waitingCount)) {
     if (note.reclaimTime < Infinity) continue;
     note.reclaimTime = Math.max(earliestTime, getTiming(note).releaseTime);
-    scheduleEnvelopes(note, earliestTime);
+    scheduleEnvelopes(note, note.reclaimTime);
   }
 }
 

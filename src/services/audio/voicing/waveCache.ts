@@ -16,7 +16,7 @@ export interface Waveform {
 }
 
 /** Together the waveforms have an RMS level of 1. */
-export interface RegisterWaveforms {
+interface RegisterWaveforms {
   /** Holds the fundamental. */
   base: Waveform;
   /** Harmonics that speak earlier than `base` or beat against it. */
