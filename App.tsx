@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useAppReady } from './src/hooks/useAppReady';
-import { StoresContext } from './src/hooks/useStores';
+import { createStoresContextValue, StoresContext } from './src/hooks/useStores';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import type { Services } from './src/services/Services';
 import { createStores } from './src/store/createStores';
@@ -18,7 +18,7 @@ interface AppProps {
 }
 
 export function App({ services, children }: AppProps) {
-  const [stores] = useState(() => createStores(services));
+  const [stores] = useState(() => createStoresContextValue(createStores(services)));
   const isReady = useAppReady(stores);
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>

@@ -23,6 +23,11 @@
       input:focus {
         outline: none;
       }
+      /* A native view changes its opacity without a redraw; a browser needs a layer for that. */
+      [data-testid^='pipe-'],
+      [data-testid^='petal-'] {
+        will-change: opacity;
+      }
     </style>
   </head>
   <body>

@@ -1,24 +1,32 @@
 import { createContext, useContext } from 'react';
-import { useStore, type ExtractState, type StoreApi } from 'zustand';
+import { useStore } from 'zustand';
 import type { Settings } from '../domain/settings/settings';
 import type { Stores } from '../store/createStores';
+import { batchByFrame, type ReadonlyStore } from './frameBatching';
 
-export const StoresContext = createContext<Stores | null>(null);
+/** Adds per-frame views of the stores that change with every note. */
+export function createStoresContextValue(stores: Stores) {
+  return { ...stores, keyboardView: batchByFrame(stores.keyboard) };
+}
 
-export function useStores(): Stores {
+type StoresContextValue = ReturnType<typeof createStoresContextValue>;
+
+export const StoresContext = createContext<StoresContextValue | null>(null);
+
+export function useStores(): StoresContextValue {
   const stores = useContext(StoresContext);
   if (!stores) throw new Error('useStores must be called inside StoresContext');
   return stores;
 }
 
-function createStoreHook<State>(getStore: (stores: Stores) => StoreApi<State>) {
-  return function useSelectedState<Selection>(selector: (state: ExtractState<StoreApi<State>>) => Selection) {
-    return useStore(getStore(useStores()), selector);
+function createStoreHook<State>(getStore: (stores: StoresContextValue) => ReadonlyStore<State>) {
+  return function useSelectedState<Selection>(selector: (state: State) => Selection): Selection {
+    return useStore<ReadonlyStore<State>, Selection>(getStore(useStores()), selector);
   };
 }
 
 export const useAudioStore = createStoreHook((stores) => stores.audio);
-export const useKeyboardStore = createStoreHook((stores) => stores.keyboard);
+export const useKeyboardStore = createStoreHook((stores) => stores.keyboardView);
 export const useSettingsStore = createStoreHook((stores) => stores.settings);
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {

@@ -51,6 +51,7 @@ export function emitTouches(type, touches) {
       eventType: TOUCH_EVENT_TYPES[type],
       changedTouches,
     });
+    jest.advanceTimersByTime(0);
   });
 }
 
