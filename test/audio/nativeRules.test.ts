@@ -115,6 +115,16 @@ describe('a voice', () => {
   });
 });
 
+it.each([
+  ['tutti', 22],
+  ['principal8', 32],
+] as const)('sustains 16 notes of %s on %i oscillators', (stopId, oscillatorCount) => {
+  const idleConnectionCount = fake.getConnectionCount();
+  for (const index of createRange(16)) engine.noteOn(48 + index, stopId, LIVE_LAYER);
+  fake.advanceTime(0.5);
+  expect(fake.getConnectionCount() - idleConnectionCount).toBe(oscillatorCount);
+});
+
 describe('setStop', () => {
   it('builds no wave before it returns', () => {
     const { waveCount } = fake.graph;

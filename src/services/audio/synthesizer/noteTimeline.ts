@@ -2,7 +2,7 @@ import type { Voicing } from '../voicing/getVoicing';
 import type { ClockReading } from './clock';
 import { getSilenceTime } from './envelopeGate';
 import { getTiming, scheduleEnvelopes, type Note } from './note';
-import { limitPolyphony } from './polyphony';
+import { limitOscillators, limitPolyphony } from './polyphony';
 import type { VoicePool } from './voicePool';
 
 function isFinished(note: Note, { currentTime, earliestTime }: ClockReading): boolean {
@@ -46,7 +46,7 @@ export function createNoteTimeline(voicePool: VoicePool) {
       notes.splice(index, 0, {
         midi,
         layer,
-        voicing,
+        voicing: limitOscillators(voicing, notes, onTime),
         onTime,
         onsetTime: onTime,
         offTime: Infinity,

@@ -1,6 +1,15 @@
+import type { Voicing } from '../voicing/getVoicing';
 import { scheduleEnvelopes, type Note } from './note';
 
 const MAX_HELD_NOTE_COUNT = 16;
+const MAX_BEATING_NOTE_COUNT = 6;
+
+/** A dense chord already beats between its notes, so a note that joins it saves the detuned oscillator. */
+export function limitOscillators(voicing: Voicing, notes: readonly Note[], onTime: number): Voicing {
+  if (!voicing.isUpperOptional) return voicing;
+  const heldCount = notes.filter(({ offTime }) => offTime > onTime).length;
+  return heldCount < MAX_BEATING_NOTE_COUNT ? voicing : { ...voicing, upper: undefined };
+}
 
 function getStealTimes(notes: readonly Note[]): Map<Note, number> {
   const stealTimes = new Map<Note, number>();

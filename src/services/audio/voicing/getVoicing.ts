@@ -38,6 +38,8 @@ export interface Tone {
 export interface Voicing {
   base: Tone;
   upper?: Tone;
+  /** `upper` only adds beating: `base` has every harmonic. */
+  isUpperOptional: boolean;
   chiff?: Envelope;
   /** Time constant of the release. */
   releaseSeconds: number;
@@ -75,6 +77,7 @@ export function getVoicing(stop: Stop, midi: number, waveCache: WaveCache): Voic
   return {
     base: createTone(base, 1),
     upper: upper && createTone(upper, upperAttackFactor, stop.rankDetuneCents),
+    isUpperOptional: stop.rankDetuneCents !== undefined,
     chiff: stop.chiffDb === undefined ? undefined : createChiff(stop.chiffDb),
     releaseSeconds: stop.releaseMs / 1000,
   };
