@@ -13,12 +13,12 @@ export default {
   version,
   platforms: ['ios', 'android'],
   orientation: 'landscape',
+  userInterfaceStyle: 'dark',
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     requireFullScreen: true,
-    userInterfaceStyle: 'dark',
     config: { usesNonExemptEncryption: false },
   },
   android: {

@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 import { App } from '../App';
 import { createDeviceServices } from '../src/services/createDeviceServices';
 import { startAfterUserGesture } from './browserAudio';
+import { mapEscapeToBack } from './browserBack';
+import { trapFocusInDialogs } from './browserDialogs';
 import { ComputerKeyboard } from './ComputerKeyboard';
 import { applyScenario } from './scenarios';
 
@@ -12,7 +14,9 @@ if (Platform.OS === 'web') {
   const services = applyScenario(new URLSearchParams(window.location.search).get('scenario'), {
     ...deviceServices,
     audioEngine: startAfterUserGesture(deviceServices.audioEngine),
+    device: mapEscapeToBack(deviceServices.device),
   });
+  trapFocusInDialogs();
   registerRootComponent(() => (
     <App services={services}>
       <ComputerKeyboard />

@@ -5,10 +5,11 @@ import { AppDriver } from '../../test/e2e/AppDriver';
 import { getLaunchOptions } from '../../test/e2e/browser';
 import { startPreviewServer } from '../../test/e2e/previewServer';
 import { WINDOW_SIZES, type WindowSize } from '../../test/e2e/windowSizes';
+import { GUIDE_SCENES } from './guideScenes';
 import { ORGAN_SCENES } from './organScenes';
 import type { Scene } from './Scene';
 
-const SCENES = [...ORGAN_SCENES];
+const SCENES = [...ORGAN_SCENES, ...GUIDE_SCENES];
 const SETTLE_DURATION_MS = 350;
 
 async function captureScene(

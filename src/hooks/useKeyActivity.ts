@@ -1,10 +1,17 @@
+import { findKeyIndexOfNote } from '../domain/keyboard/keyRange';
 import { getPitchClass } from '../domain/music/pitch';
-import { useKeyboardStore } from './useStores';
+import { useKeyboardStore, useSequencerStore, useSetting } from './useStores';
 
-export type KeyActivity = 'idle' | 'held';
+/** `sequenced` is sounded by a recording or by Pip. */
+export type KeyActivity = 'idle' | 'sequenced' | 'held';
 
 export function useKeyActivity(keyIndex: number): KeyActivity {
-  return useKeyboardStore((state) => state.heldKeyIndices.has(keyIndex)) ? 'held' : 'idle';
+  const octaveOffset = useSetting('octaveOffset');
+  const isHeld = useKeyboardStore((state) => state.heldKeyIndices.has(keyIndex));
+  const isSequenced = useSequencerStore((state) =>
+    [...state.soundingNotes].some((midi) => findKeyIndexOfNote(midi, octaveOffset) === keyIndex),
+  );
+  return isHeld ? 'held' : isSequenced ? 'sequenced' : 'idle';
 }
 
 export function useIsPitchClassHeld(pitchClass: number): boolean {

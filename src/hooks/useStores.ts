@@ -6,7 +6,12 @@ import { batchByFrame, type ReadonlyStore } from './frameBatching';
 
 /** Adds per-frame views of the stores that change with every note. */
 export function createStoresContextValue(stores: Stores) {
-  return { ...stores, keyboardView: batchByFrame(stores.keyboard) };
+  return {
+    ...stores,
+    keyboardView: batchByFrame(stores.keyboard),
+    sequencerView: batchByFrame(stores.sequencer),
+    guideView: batchByFrame(stores.guide),
+  };
 }
 
 type StoresContextValue = ReturnType<typeof createStoresContextValue>;
@@ -26,6 +31,8 @@ function createStoreHook<State>(getStore: (stores: StoresContextValue) => Readon
 }
 
 export const useAudioStore = createStoreHook((stores) => stores.audio);
+export const useGuideStore = createStoreHook((stores) => stores.guideView);
+export const useSequencerStore = createStoreHook((stores) => stores.sequencerView);
 export const useKeyboardStore = createStoreHook((stores) => stores.keyboardView);
 export const useSettingsStore = createStoreHook((stores) => stores.settings);
 

@@ -7,7 +7,8 @@ export interface Emitter<Event> {
 export function createEmitter<Event>(): Emitter<Event> {
   const listeners = new Set<(event: Event) => void>();
   return {
-    emit: (event) => listeners.forEach((listener) => listener(event)),
+    // Iterates over a copy, so a listener that subscribes during an event does not receive it.
+    emit: (event) => [...listeners].forEach((listener) => listener(event)),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { AppStatus } from '../services/device/Device';
+import type { AppStatus, Device } from '../services/device/Device';
 import type { Services } from '../services/Services';
 import type { AudioStore } from './audioStore';
 import type { KeyboardStore } from './keyboardStore';
+import type { SequencerStore } from './sequencerStore';
 import type { SettingsStore } from './settingsStore';
 
 export interface LifecycleState {
@@ -15,17 +16,19 @@ export interface LifecycleState {
   blurInstrument(): void;
   /** Ends everything that sounds and saves what is unsaved. Nothing resumes unasked. */
   silenceOrgan(): void;
+  subscribeToBackPress: Device['subscribeToBackPress'];
 }
 
 interface Dependencies {
   settings: SettingsStore;
   audio: AudioStore;
   keyboard: KeyboardStore;
+  sequencer: SequencerStore;
 }
 
 export function createLifecycleStore(
   { audioEngine, device }: Services,
-  { settings, audio, keyboard }: Dependencies,
+  { settings, audio, keyboard, sequencer }: Dependencies,
 ): StoreApi<LifecycleState> {
   const store = createStore<LifecycleState>((set, get) => {
     function handleAppStatus(status: AppStatus) {
@@ -38,6 +41,7 @@ export function createLifecycleStore(
     return {
       isInForeground: true,
       isInstrumentFocused: false,
+      subscribeToBackPress: (listener) => device.subscribeToBackPress(listener),
 
       launchApp() {
         const unsubscribeFromStatus = device.subscribeToAppStatus(handleAppStatus);
@@ -60,6 +64,7 @@ export function createLifecycleStore(
 
       silenceOrgan() {
         keyboard.getState().releaseAllKeys();
+        sequencer.getState().stopSequence();
         audio.getState().suspendAudio();
         void settings.getState().flushSettings();
       },

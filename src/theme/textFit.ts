@@ -39,9 +39,14 @@ export function fitText(
   box: { width: number; height: number },
   maxFontSize: number,
 ): { fontSize: number; height: number } {
-  const wordWidths = text.split(' ').filter(Boolean).map(estimateTextWidth);
+  const paragraphs = text
+    .split('\n')
+    .map((paragraph) => paragraph.split(' ').filter(Boolean).map(estimateTextWidth));
   const measureHeight = (fontSize: number) =>
-    countLines(wordWidths, box.width / fontSize) * Math.round(fontSize * LINE_HEIGHT_RATIO);
+    paragraphs.reduce(
+      (lineCount, wordWidths) => lineCount + countLines(wordWidths, box.width / fontSize),
+      0,
+    ) * Math.round(fontSize * LINE_HEIGHT_RATIO);
   let fontSize = Math.max(MIN_FONT_SIZE, Math.floor(maxFontSize));
   while (fontSize > MIN_FONT_SIZE && measureHeight(fontSize) > box.height) fontSize -= 1;
   return { fontSize, height: measureHeight(fontSize) };

@@ -23,7 +23,7 @@ export interface KeyGeometry {
 }
 
 const BLACK_KEY_WIDTH_RATIO = 0.62;
-const BLACK_KEY_HEIGHT_RATIO = 0.59;
+export const BLACK_KEY_HEIGHT_RATIO = 0.59;
 /** Shift from the gap between two white keys, in white key widths, by pitch class. */
 const BLACK_KEY_SHIFTS: Record<number, number> = { 1: -0.07, 3: 0.07, 6: -0.08, 10: 0.08 };
 

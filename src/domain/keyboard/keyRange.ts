@@ -1,5 +1,5 @@
 import { getNoteNameWithOctave, type NoteNaming } from '../music/noteNames';
-import { SEMITONES_PER_OCTAVE } from '../music/pitch';
+import { getPitchClass, SEMITONES_PER_OCTAVE } from '../music/pitch';
 
 export const KEY_COUNT = 25;
 export const MIN_OCTAVE_OFFSET = -2;
@@ -8,6 +8,14 @@ const LOWEST_KEY_MIDI = 48;
 
 export function getKeyMidi(keyIndex: number, octaveOffset: number): number {
   return LOWEST_KEY_MIDI + SEMITONES_PER_OCTAVE * octaveOffset + keyIndex;
+}
+
+/** A note outside the visible range maps to the nearest key of its pitch class. */
+export function findKeyIndexOfNote(midi: number, octaveOffset: number): number {
+  const keyIndex = midi - getKeyMidi(0, octaveOffset);
+  const lastKeyIndex = KEY_COUNT - 1;
+  if (keyIndex < 0) return getPitchClass(keyIndex);
+  return keyIndex > lastKeyIndex ? lastKeyIndex - getPitchClass(-keyIndex) : keyIndex;
 }
 
 /** Names the two whole octaves, without the closing C: "C3–B4". */

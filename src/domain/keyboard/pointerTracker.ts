@@ -6,10 +6,11 @@ export interface HeldKey {
 
 export type HeldKeysByPointer = ReadonlyMap<number, HeldKey>;
 
-export interface NoteChange {
+export interface NoteChange extends HeldKey {
   type: 'noteOn' | 'noteOff';
-  midi: number;
   pointerId: number;
+  /** Whether the pointer moved from one key to another, as opposed to landing or lifting. */
+  isSlide: boolean;
 }
 
 /**
@@ -27,13 +28,14 @@ export function assignPointer(
   const nextHeldKeys = new Map(heldKeys);
   nextHeldKeys.delete(pointerId);
   const otherNotes = getHeldNotes(nextHeldKeys);
+  const isSlide = previousKey !== undefined && nextKey !== null;
   const changes: NoteChange[] = [];
   if (previousKey && !otherNotes.has(previousKey.midi)) {
-    changes.push({ type: 'noteOff', midi: previousKey.midi, pointerId });
+    changes.push({ type: 'noteOff', ...previousKey, pointerId, isSlide });
   }
   if (nextKey) {
     nextHeldKeys.set(pointerId, nextKey);
-    if (!otherNotes.has(nextKey.midi)) changes.push({ type: 'noteOn', midi: nextKey.midi, pointerId });
+    if (!otherNotes.has(nextKey.midi)) changes.push({ type: 'noteOn', ...nextKey, pointerId, isSlide });
   }
   return { heldKeys: nextHeldKeys, changes };
 }

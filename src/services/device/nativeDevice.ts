@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 import type { Device } from './Device';
 
 export const nativeDevice: Device = {
@@ -7,6 +7,11 @@ export const nativeDevice: Device = {
     const subscription = AppState.addEventListener('change', (status) => {
       if (status === 'active' || status === 'inactive' || status === 'background') listener(status);
     });
+    return () => subscription.remove();
+  },
+
+  subscribeToBackPress(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', listener);
     return () => subscription.remove();
   },
 

@@ -1,19 +1,38 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useAnalysis } from '../../../hooks/useAnalysis';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useKeyboardStore } from '../../../hooks/useStores';
 import { applyOpacity, colors } from '../../../theme/tokens';
+import { layOutAnalysis } from './analysisLayout';
 import { AnalysisText } from './AnalysisText';
 import { PitchClassIndicator } from './PitchClassIndicator';
 
-const TEXT_PADDING = 6;
+const TEXT_PADDING = 5;
+const CORNER_RADIUS = 18;
 
-function HeldNotesText({ width, height }: { width: number; height: number }) {
+/** The text takes the rose window's room when it does not fit beside it. */
+function HeldNotes({ width, height, roseSize }: { width: number; height: number; roseSize: number }) {
   const analysis = useAnalysis(useKeyboardStore((state) => state.heldNotes));
-  return <AnalysisText analysis={analysis} width={width} height={height} testIDPrefix="chord" />;
+  useAnnouncement(analysis.label);
+  const layoutBesideRose = layOutAnalysis(analysis, width - roseSize, height);
+  const layout = layoutBesideRose.isOverflowing ? layOutAnalysis(analysis, width, height) : layoutBesideRose;
+  return (
+    <>
+      {roseSize > 0 && (
+        <View
+          collapsable={false}
+          style={{ position: 'absolute', left: 2, opacity: layoutBesideRose.isOverflowing ? 0 : 1 }}
+        >
+          <PitchClassIndicator size={roseSize} />
+        </View>
+      )}
+      <AnalysisText analysis={analysis} layout={layout} testIDPrefix="chord" />
+    </>
+  );
 }
 
-interface ChordDisplayProps {
+export interface ChordDisplayProps {
   width: number;
   height: number;
   /** Puts the rose window in the panel's left end, where the facade has no room for it above. */
@@ -25,24 +44,25 @@ export const ChordDisplay = memo(function ChordDisplay({
   height,
   hasRoseWindow = false,
 }: ChordDisplayProps) {
-  const roseSize = hasRoseWindow ? height - 4 : 0;
-  const leftRadius = hasRoseWindow ? height / 2 : 18;
+  const leftRadius = hasRoseWindow ? height / 2 : CORNER_RADIUS;
   return (
     <View
-      className="flex-row items-center justify-between border border-brass"
+      className="items-end justify-center border border-brass"
       style={{
         width,
         height,
-        paddingLeft: hasRoseWindow ? 1 : TEXT_PADDING,
         paddingRight: TEXT_PADDING,
-        borderRadius: 18,
+        borderRadius: CORNER_RADIUS,
         borderTopLeftRadius: leftRadius,
         borderBottomLeftRadius: leftRadius,
         backgroundColor: applyOpacity(colors.display, 0.96),
       }}
     >
-      {hasRoseWindow && <PitchClassIndicator size={roseSize} />}
-      <HeldNotesText width={width - roseSize - 2 * TEXT_PADDING - 2} height={height - 4} />
+      <HeldNotes
+        width={width - 2 * TEXT_PADDING - 2}
+        height={height - 4}
+        roseSize={hasRoseWindow ? Math.min(height - 6, width * 0.4) : 0}
+      />
     </View>
   );
 });

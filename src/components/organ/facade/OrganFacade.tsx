@@ -9,7 +9,7 @@ import { PitchClassIndicator } from './PitchClassIndicator';
 const DISPLAY_MARGIN = 14;
 
 function getDisplayWidth({ isShort, contentWidth }: Layout): number {
-  return isShort ? clampNumber(contentWidth * 0.39, 200, 320) : clampNumber(contentWidth * 0.31, 230, 400);
+  return isShort ? clampNumber(contentWidth - 450, 224, 320) : clampNumber(contentWidth * 0.31, 230, 400);
 }
 
 export function OrganFacade() {

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
-import { getKeyTouchPoint, type KeyRectangle } from '../../../domain/keyboard/keyGeometry';
+import type { KeyRectangle } from '../../../domain/keyboard/keyGeometry';
 import { clampNumber } from '../../../domain/math';
 import { getNoteName, type NoteNaming } from '../../../domain/music/noteNames';
 import { getOctaveNumber, getPitchClass } from '../../../domain/music/pitch';
@@ -14,18 +14,25 @@ interface KeyLabelProps {
   isPressed: boolean;
 }
 
+/** The disc that holds a key's name, in the key's coordinates. */
+export function getLabelDisc(rectangle: KeyRectangle): { diameter: number; centerY: number } {
+  const diameter = Math.round(clampNumber(rectangle.width * 0.55, 32, 44));
+  return {
+    diameter,
+    centerY: rectangle.height - diameter / 2 - clampNumber(rectangle.height * 0.11, 19, 40),
+  };
+}
+
 /** A white key's name on a disc of its colour; each C also shows its octave digit. */
 export const KeyLabel = memo(function KeyLabel({ rectangle, midi, naming, isPressed }: KeyLabelProps) {
-  const diameter = Math.round(clampNumber(rectangle.width * 0.55, 32, 44));
+  const { diameter, centerY } = getLabelDisc(rectangle);
   const fontSize = Math.round(diameter * (naming === 'letter' ? 0.45 : 0.38));
   return (
     <View
       style={{
         position: 'absolute',
         left: (rectangle.width - diameter) / 2,
-        top:
-          Math.min(getKeyTouchPoint(rectangle).y - rectangle.y + 8, rectangle.height - diameter / 2 - 18) -
-          diameter / 2,
+        top: centerY - diameter / 2,
         pointerEvents: 'none',
         width: diameter,
         height: diameter,

@@ -7,6 +7,7 @@ import { useKeyboardGesture } from '../../../hooks/useKeyboardGesture';
 import { useLayout } from '../../../hooks/useLayout';
 import { colors } from '../../../theme/tokens';
 import type { GradientStop } from '../../common/GradientFill';
+import { KeyboardCues } from '../../guide/KeyboardCues';
 import { WoodSurface } from '../WoodSurface';
 import { Key } from './Key';
 
@@ -36,6 +37,7 @@ export function Keyboard() {
               style={{ top: (rowIndex * height) / rowCount, pointerEvents: 'none' }}
             />
           ))}
+          <KeyboardCues geometry={geometry} />
         </View>
       </GestureDetector>
     </View>

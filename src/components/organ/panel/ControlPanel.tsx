@@ -37,7 +37,7 @@ export function ControlPanel() {
   const isLarge = panel.variant === 'wide';
 
   const stopControls = (
-    <View className="flex-1 flex-row items-center" style={{ gap: isLarge ? 16 : 6 }}>
+    <View className="flex-1 flex-row items-center" style={{ gap: isLarge ? 16 : 8 }}>
       <StopKnob size={isLarge ? 112 : 66} />
       <StopLabel isLarge={isLarge} />
     </View>
@@ -51,7 +51,7 @@ export function ControlPanel() {
   );
 
   return (
-    <View className="border-t-[3px] border-brass" style={{ height: panel.height }}>
+    <View className="z-10 border-t-[3px] border-brass" style={{ height: panel.height }}>
       <WoodSurface shading={SHADING} />
       <View className="flex-1 justify-center" style={{ paddingHorizontal: sidePadding }}>
         {panel.variant === 'wide' && (

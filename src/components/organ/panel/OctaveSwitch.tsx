@@ -2,6 +2,7 @@ import { formatOctaveLabel, MAX_OCTAVE_OFFSET, MIN_OCTAVE_OFFSET } from '../../.
 import { clampNumber } from '../../../domain/math';
 import { useSetting, useStores } from '../../../hooks/useStores';
 import { AppText } from '../../common/AppText';
+import { ControlHighlight } from '../../guide/ControlHighlight';
 import { PanelButton } from './PanelButton';
 import { PanelRecess } from './PanelRecess';
 
@@ -23,7 +24,9 @@ export function OctaveSwitch({ isLarge }: { isLarge: boolean }) {
         icon="minus"
         isDisabled={octaveOffset === MIN_OCTAVE_OFFSET}
         onPress={() => shiftOctave(-1)}
-      />
+      >
+        <ControlHighlight control="octaveDown" />
+      </PanelButton>
       <AppText
         testID="octave-label"
         size={(isLarge ? 16 : 14) - (noteNaming === 'solfege' ? 1 : 0)}
@@ -39,7 +42,9 @@ export function OctaveSwitch({ isLarge }: { isLarge: boolean }) {
         icon="plus"
         isDisabled={octaveOffset === MAX_OCTAVE_OFFSET}
         onPress={() => shiftOctave(1)}
-      />
+      >
+        <ControlHighlight control="octaveUp" />
+      </PanelButton>
     </PanelRecess>
   );
 }

@@ -7,6 +7,8 @@ import { useKnobRotation } from '../../../hooks/useKnobRotation';
 import { useSetting, useStores } from '../../../hooks/useStores';
 import { STOPS } from '../../../services/audio/stops';
 import { createAdjustableProps } from '../../common/accessibilityActions';
+import { ControlHighlight } from '../../guide/ControlHighlight';
+import { DetentMarker } from '../../guide/DetentMarker';
 import { KnobBase, KnobFace } from './KnobArtwork';
 
 export function StopKnob({ size }: { size: number }) {
@@ -52,6 +54,8 @@ export function StopKnob({ size }: { size: number }) {
         <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
           <KnobFace />
         </Animated.View>
+        <ControlHighlight control="stopKnob" />
+        <DetentMarker knobSize={size} />
       </View>
     </GestureDetector>
   );

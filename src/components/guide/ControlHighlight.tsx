@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import type { GuideControl } from '../../domain/guide/guideTypes';
+import { useGuideStore } from '../../hooks/useStores';
+import { applyOpacity, colors } from '../../theme/tokens';
+import { GestureIndicator } from './GestureIndicator';
+import { PulsingOutline } from './PulsingOutline';
+
+const OUTLINE_STYLE = {
+  inset: -2,
+  borderColor: colors.accentLight,
+  boxShadow: `0 0 14px 3px ${applyOpacity(colors.accent, 0.8)}`,
+};
+
+/** Outlines its parent while the guide points at `control`, and taps it with a paw if it is a button. */
+export function ControlHighlight({ control }: { control: GuideControl }) {
+  if (!useGuideStore((state) => state.cue.control === control)) return null;
+  const isDisplay = control === 'display';
+  return (
+    <View aria-hidden className="absolute inset-0" style={{ pointerEvents: 'none' }}>
+      <PulsingOutline
+        testID={isDisplay ? 'highlight-display' : 'highlight-control'}
+        style={{ ...OUTLINE_STYLE, borderRadius: isDisplay ? 20 : 999 }}
+      />
+      {!isDisplay && <GestureIndicator motion="tap" size={30} x="76%" y="80%" />}
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+
+/** The row of buttons along the top of the facade. */
+export function TopBar({ children }: { children: ReactNode }) {
+  const { sidePadding, facade, panel } = useLayout();
+  return (
+    <View
+      className="absolute z-10 flex-row items-center"
+      style={{
+        top: facade.topBarY,
+        left: sidePadding,
+        right: sidePadding,
+        height: facade.buttonSize,
+        gap: panel.variant === 'wide' ? 10 : 6,
+      }}
+    >
+      {children}
+    </View>
+  );
+}

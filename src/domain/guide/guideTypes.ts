@@ -1,0 +1,90 @@
+import type { KeyboardEvent } from '../keyboard/keyboardEvent';
+import type { StopId } from '../music/stopIds';
+import type { Settings } from '../settings/settings';
+import type { Phrase } from './phrase';
+
+export type Goal =
+  | { type: 'anyNote' }
+  | { type: 'hold'; durationMs: number }
+  | { type: 'slide'; keyCount: number }
+  | { type: 'findNote'; keyIndex: number; landmarkKeyIndices: readonly number[] }
+  | { type: 'stop'; stopId: StopId }
+  | { type: 'octave'; direction: 1 | -1 }
+  | { type: 'chord'; keyIndices: readonly number[] }
+  | { type: 'melody'; keyIndices: readonly number[] };
+
+/** In every text of a step, a note in braces, such as "{C}", is shown in the player's note naming. */
+export interface GuideStep {
+  chapter: string;
+  instruction: string;
+  /** Shown when the player is idle and the goal has no hint that fits better. */
+  hint: string;
+  praise: string;
+  goal: Goal;
+  demonstration: Phrase;
+  /** Played on success. */
+  fanfare?: Phrase;
+  /** Applied when the step begins. */
+  initialSettings?: Partial<Settings>;
+}
+
+export type GuideInput =
+  | KeyboardEvent
+  | { type: 'stopChanged'; stopId: StopId }
+  | { type: 'octaveChanged'; octaveDelta: number }
+  | { type: 'timeElapsed' };
+
+export type GuideEvent = GuideInput & { timeMs: number };
+
+export interface StepProgress {
+  phase: 'trying' | 'cheering' | 'finished';
+  /** Only notes pressed after the step began, oldest first. */
+  heldNotes: readonly { midi: number; keyIndex: number; pressedAtMs: number }[];
+  /** The goal's own counter: melody position, keys in a slide, net octave change. */
+  count: number;
+  /** The pitch classes of the current or last try at a chord. */
+  triedPitchClasses: readonly number[];
+  /** The distinct notes of each pointer's current slide. */
+  slideNotesByPointer: Readonly<Record<number, readonly number[]>>;
+  missCount: number;
+  cancelCount: number;
+  /** Set once the system has cancelled chords repeatedly; a chord's notes then count one at a time. */
+  acceptsBrokenChords: boolean;
+  hint: string | null;
+  /** The goal is reached at this time unless an event clears it first. */
+  goalDeadlineMs: number | null;
+  /** When the idle hint appears (while trying) or the cheer ends (while cheering). */
+  phaseDeadlineMs: number | null;
+}
+
+export type GuideControl = 'stopKnob' | 'octaveUp' | 'octaveDown' | 'display';
+
+export type PawGesture =
+  | { motion: 'tap'; keyIndices: readonly number[] }
+  | { motion: 'hold'; keyIndices: readonly number[] }
+  | { motion: 'slide'; fromKeyIndex: number; toKeyIndex: number };
+
+/** What the screen shows to lead the player to the goal. */
+export interface Cue {
+  keyIndices?: readonly number[];
+  control?: GuideControl;
+  /** The knob's detent to mark. */
+  stopId?: StopId;
+  paw?: PawGesture;
+  /** A ring that fills around a held key. */
+  holdTimer?: { keyIndex: number; startMs: number; durationMs: number };
+  /** One chip per note of the goal. */
+  noteChips?: readonly { pitchClass: number; isFilled: boolean }[];
+  /** One dot per repetition that the goal asks for. */
+  counter?: { count: number; total: number };
+}
+
+export interface GoalRule {
+  /** `progress.heldNotes` already reflects `event`. */
+  reduceEvent(progress: StepProgress, event: GuideEvent): Partial<StepProgress>;
+  getCue(progress: StepProgress): Cue;
+  /** A hint that fits the current state better than the step's own. */
+  getIdleHint?(progress: StepProgress): string | undefined;
+  /** The changes without which the goal would be met already, or out of reach. */
+  getRequiredSettings?(settings: Settings): Partial<Settings>;
+}

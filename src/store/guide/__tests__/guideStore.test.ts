@@ -1,0 +1,122 @@
+import * as fc from 'fast-check';
+import { launchGuide, STEP_ACTIONS } from '../../../../test/setup/guideActions';
+import { advanceTime } from '../../../../test/setup/launchStores';
+import { GUIDE_STEPS } from '../../../domain/guide/guideSteps';
+import { STOP_IDS } from '../../../domain/music/stopIds';
+import { DEMONSTRATION_LAYER } from '../../../services/audio/AudioEngine';
+
+jest.useFakeTimers();
+
+it('waits for the keys to lift before it goes on', async () => {
+  const app = await launchGuide(1);
+  app.pressKey(0);
+  await advanceTime(5000);
+  expect(app.getStepNumber()).toBe(1);
+  app.liftPointer(0);
+  expect(app.getStepNumber()).toBe(2);
+});
+
+it('plays a fanfare on the Trumpet when the knob rests there', async () => {
+  const app = await launchGuide(5);
+  await STEP_ACTIONS[4].reachGoal(app);
+  await advanceTime(1000);
+  expect(app.audioEngine.noteCalls[0]).toMatchObject({ layer: DEMONSTRATION_LAYER, stopId: 'trumpet8' });
+});
+
+it('turns the knob away when the Trumpet step begins on the Trumpet', async () => {
+  expect((await launchGuide(5, { stopId: 'trumpet8' })).getSettings().stopId).toBe('principal8');
+});
+
+it('starts the first chord step at octave 0 on the Principal', async () => {
+  const app = await launchGuide(8, { octaveOffset: -2, stopId: 'tutti' });
+  expect(app.getSettings()).toMatchObject({ octaveOffset: 0, stopId: 'principal8' });
+});
+
+it('restores the octave on leaving', async () => {
+  const app = await launchGuide(6, { octaveOffset: -1 });
+  app.getGuide().skipGuide();
+  expect(app.getSettings().octaveOffset).toBe(-1);
+});
+
+it('resumes at the step where it was skipped', async () => {
+  const app = await launchGuide(7);
+  app.getGuide().skipGuide();
+  app.getGuide().openGuide();
+  expect(app.getStepNumber()).toBe(7);
+});
+
+it('restarts once it has been finished', async () => {
+  const app = await launchGuide(GUIDE_STEPS.length);
+  app.getGuide().goToNextStep();
+  app.getGuide().openGuide();
+  expect(app.getStepNumber()).toBe(1);
+});
+
+it('opens the first step for a stored step that does not exist', async () => {
+  expect((await launchGuide(99)).getStepNumber()).toBe(1);
+});
+
+describe('random input', () => {
+  const ACTIONS = {
+    press: (app, value) => app.pressKey(value % 25, value % 4),
+    lift: (app, value) => app.liftPointer(value % 4),
+    cancel: (app) => app.stores.keyboard.getState().cancelTouches(),
+    wait: (_app, value) => advanceTime(value * 10),
+    turnKnob: (app, value) => app.stores.settings.getState().updateSettings({ stopId: STOP_IDS[value % 9] }),
+    next: (app) => app.getGuide().goToNextStep(),
+    restart: (app) => app.getGuide().restartGuide(),
+    demonstrate: (app) => app.getGuide().playDemonstration(),
+    skipAndReopen(app) {
+      app.getGuide().skipGuide();
+      app.getGuide().openGuide();
+    },
+    visitSettings(app, value) {
+      app.getGuide().pauseGuide();
+      app.stores.lifecycle.getState().blurInstrument();
+      if (value % 5 === 0) app.getGuide().resetGuide();
+      app.getGuide().openGuide();
+    },
+  };
+
+  function assertAfterRandomInput(check) {
+    const actions = fc.array(fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), fc.nat(300)), {
+      maxLength: 40,
+      size: 'max',
+    });
+    return fc.assert(
+      fc.asyncProperty(
+        fc.integer({ min: 1, max: GUIDE_STEPS.length }),
+        actions,
+        async (stepNumber, sequence) => {
+          jest.clearAllTimers();
+          const app = await launchGuide(stepNumber);
+          for (const [name, value] of sequence) await ACTIONS[name](app, value);
+          [0, 1, 2, 3].forEach(app.liftPointer);
+          await check(app);
+        },
+      ),
+      { seed: 20270111, numRuns: 150 },
+    );
+  }
+
+  it('leaves no sounding note and no timer once the guide is closed', () =>
+    assertAfterRandomInput(async (app) => {
+      app.getGuide().skipGuide();
+      await advanceTime(0);
+      expect(app.audioEngine.getSoundingNotes()).toEqual([]);
+      expect(jest.getTimerCount()).toBe(0);
+    }));
+
+  it('leaves every step with a cue to follow', () =>
+    assertAfterRandomInput(async (app) => {
+      await advanceTime(10_000);
+      const { status, cue } = app.getGuide();
+      expect(status === 'closed' || cue.paw !== undefined || cue.control !== undefined).toBe(true);
+    }));
+
+  it('lets Next reach the end', () =>
+    assertAfterRandomInput(async (app) => {
+      GUIDE_STEPS.forEach(() => app.getGuide().goToNextStep());
+      expect(app.getStepNumber()).toBeNull();
+    }));
+});

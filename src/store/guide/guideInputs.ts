@@ -1,0 +1,19 @@
+import type { GuideInput } from '../../domain/guide/guideTypes';
+import type { GuideDependencies } from './GuideDependencies';
+
+/** Reports what the player does with the organ. Returns the unsubscribe function. */
+export function subscribeToGuideInputs(
+  { settings, keyboard }: GuideDependencies,
+  listener: (input: GuideInput) => void,
+): () => void {
+  const unsubscribers = [
+    keyboard.getState().subscribeToEvents(listener),
+    settings.subscribe(({ settings: { stopId, octaveOffset } }, { settings: previous }) => {
+      if (stopId !== previous.stopId) listener({ type: 'stopChanged', stopId });
+      if (octaveOffset !== previous.octaveOffset) {
+        listener({ type: 'octaveChanged', octaveDelta: octaveOffset - previous.octaveOffset });
+      }
+    }),
+  ];
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}

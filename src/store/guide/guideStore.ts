@@ -1,0 +1,135 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { getGoalRule } from '../../domain/guide/goals/getGoalRule';
+import { getGuideStep, GUIDE_STEPS } from '../../domain/guide/guideSteps';
+import type { Cue, GuideInput, StepProgress } from '../../domain/guide/guideTypes';
+import {
+  createStepProgress,
+  getNextDeadlineMs,
+  getStepCue,
+  reduceStepProgress,
+} from '../../domain/guide/stepProgress';
+import type { GuideDependencies } from './GuideDependencies';
+import { subscribeToGuideInputs } from './guideInputs';
+import { createPhrasePlayer } from './phrasePlayer';
+
+export interface GuideState {
+  /** `paused` is open behind another screen. */
+  status: 'closed' | 'active' | 'paused';
+  stepIndex: number;
+  progress: StepProgress;
+  /** Empty unless the guide is active. */
+  cue: Cue;
+  /** Begins the stored step. */
+  openGuide(): void;
+  pauseGuide(): void;
+  /** Leaves the guide and keeps the step. */
+  closeGuide(): void;
+  skipGuide(): void;
+  goToNextStep(): void;
+  restartGuide(): void;
+  /** Returns to the first step, and opens the guide at the next launch. */
+  resetGuide(): void;
+  playDemonstration(): void;
+}
+
+export type GuideStore = StoreApi<GuideState>;
+
+export function createGuideStore(dependencies: GuideDependencies): GuideStore {
+  const { settings, keyboard } = dependencies;
+  const { updateSettings } = settings.getState();
+  const phrasePlayer = createPhrasePlayer(dependencies);
+  let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
+  let unsubscribeFromInputs: (() => void) | undefined;
+  let octaveOffsetBeforeGuide = 0;
+
+  return createStore<GuideState>((set, get) => {
+    function publishProgress(stepIndex: number, progress: StepProgress) {
+      clearTimeout(deadlineTimer);
+      const deadlineMs = getNextDeadlineMs(progress);
+      if (deadlineMs !== null) {
+        deadlineTimer = setTimeout(
+          () => handleInput({ type: 'timeElapsed' }),
+          deadlineMs - performance.now(),
+        );
+      }
+      set({ status: 'active', stepIndex, progress, cue: getStepCue(getGuideStep(stepIndex), progress) });
+    }
+
+    function handleInput(input: GuideInput) {
+      const { stepIndex, progress: previousProgress } = get();
+      const step = getGuideStep(stepIndex);
+      const progress = reduceStepProgress(step, previousProgress, { ...input, timeMs: performance.now() });
+      publishProgress(stepIndex, progress);
+      if (step.fanfare && previousProgress.phase === 'trying' && progress.phase === 'cheering') {
+        void phrasePlayer.playPhrase(step.fanfare);
+      }
+      if (progress.phase === 'finished' && keyboard.getState().heldNotes.size === 0) get().goToNextStep();
+    }
+
+    function endStep() {
+      clearTimeout(deadlineTimer);
+      unsubscribeFromInputs?.();
+      phrasePlayer.stopPhrase();
+    }
+
+    /** Subscribes to the inputs last, so the step's own preparation does not count as input. */
+    function beginStep(stepIndex: number) {
+      endStep();
+      const step = getGuideStep(stepIndex);
+      const requiredSettings = getGoalRule(step.goal).getRequiredSettings?.(settings.getState().settings);
+      updateSettings({ guideStep: stepIndex, ...requiredSettings, ...step.initialSettings });
+      publishProgress(stepIndex, createStepProgress(performance.now(), get().progress.acceptsBrokenChords));
+      unsubscribeFromInputs = subscribeToGuideInputs(dependencies, handleInput);
+    }
+
+    return {
+      status: 'closed',
+      stepIndex: 0,
+      progress: createStepProgress(0, false),
+      cue: {},
+
+      openGuide() {
+        const { guideStep, octaveOffset } = settings.getState().settings;
+        if (get().status === 'closed') octaveOffsetBeforeGuide = octaveOffset;
+        beginStep(guideStep < GUIDE_STEPS.length ? guideStep : 0);
+      },
+
+      pauseGuide() {
+        if (get().status !== 'active') return;
+        endStep();
+        set({ status: 'paused', cue: {} });
+      },
+
+      closeGuide() {
+        if (get().status === 'closed') return;
+        endStep();
+        updateSettings({ octaveOffset: octaveOffsetBeforeGuide });
+        set({ status: 'closed', cue: {} });
+      },
+
+      skipGuide() {
+        updateSettings({ guideCompleted: true });
+        get().closeGuide();
+      },
+
+      goToNextStep() {
+        if (get().status !== 'active') return;
+        const nextStepIndex = get().stepIndex + 1;
+        if (nextStepIndex < GUIDE_STEPS.length) return beginStep(nextStepIndex);
+        updateSettings({ guideCompleted: true, guideStep: 0 });
+        get().closeGuide();
+      },
+
+      restartGuide() {
+        if (get().status === 'active') beginStep(0);
+      },
+
+      resetGuide: () => updateSettings({ guideCompleted: false, guideStep: 0 }),
+
+      playDemonstration() {
+        if (get().status === 'active')
+          void phrasePlayer.playPhrase(getGuideStep(get().stepIndex).demonstration);
+      },
+    };
+  });
+}

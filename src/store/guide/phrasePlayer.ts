@@ -1,0 +1,26 @@
+import { createPhraseEvents, type Phrase } from '../../domain/guide/phrase';
+import { DEMONSTRATION_LAYER } from '../../services/audio/AudioEngine';
+import { START_DELAY_SECONDS } from '../../services/scheduling/lookaheadScheduler';
+import type { GuideDependencies } from './GuideDependencies';
+
+/** Plays Pip's phrases through the sequencer, so they never reach the goal as keyboard events. */
+export function createPhrasePlayer({ engine, settings, audio, sequencer }: GuideDependencies) {
+  let requestCount = 0;
+  return {
+    async playPhrase(phrase: Phrase) {
+      const requestId = ++requestCount;
+      if (!(await audio.getState().startAudio()) || requestId !== requestCount) return;
+      sequencer.getState().playSequence({
+        tracks: [createPhraseEvents(phrase, settings.getState().settings, DEMONSTRATION_LAYER)],
+        originTime: engine.now() + START_DELAY_SECONDS,
+        startMs: 0,
+        endMs: phrase.beats.length * phrase.beatMs,
+      });
+    },
+
+    stopPhrase() {
+      requestCount += 1;
+      sequencer.getState().stopSequence();
+    },
+  };
+}
