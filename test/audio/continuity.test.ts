@@ -21,11 +21,11 @@ function createNote(midi: number, onTime: number, offTime: number, layer = 0): S
   return { midi, stop: layer % 2 === 0 ? FLUTE : STOPPED_FLUTE, onTime, offTime, layer };
 }
 
-/** Holds C4, and calls `act` 0.5 s later. */
-function renderActionOnHeldNote(act: (synthesizer: Synthesizer) => void): Promise<RenderedAudio> {
+/** Holds C4, and calls `action` 0.5 s later. */
+function renderActionOnHeldNote(action: (synthesizer: Synthesizer) => void): Promise<RenderedAudio> {
   return renderSynthesizerInSteps({ ...DRY, seconds: 1 }, (synthesizer, stepIndex) => {
     if (stepIndex === 0) synthesizer.noteOn(60, FLUTE, 0);
-    if (stepIndex === 20) act(synthesizer);
+    if (stepIndex === 20) action(synthesizer);
   });
 }
 
@@ -49,8 +49,8 @@ describe('does not click on', () => {
     ['a live release', (synthesizer) => synthesizer.noteOff(60, 0)],
     ['a volume change', (synthesizer) => synthesizer.setVolume(0)],
     ['a cancelled layer', (synthesizer) => synthesizer.cancelLayer(0)],
-  ])('%s', async (_, act) => {
-    expectCleanPlayback(await renderActionOnHeldNote(act));
+  ])('%s', async (_, action) => {
+    expectCleanPlayback(await renderActionOnHeldNote(action));
   });
 });
 

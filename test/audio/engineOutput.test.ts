@@ -1,8 +1,9 @@
 import { createRange } from '../../src/domain/math';
 import type { StopId } from '../../src/domain/music/stopIds';
 import { LIVE_LAYER, type AudioEngine } from '../../src/services/audio/AudioEngine';
+import type { RenderedAudio } from './helpers/offlineRender';
 import { renderEngine } from './helpers/renderEngine';
-import { findOnsetTimes, getExcerpt, getLevelDb, getPeak } from './helpers/signal';
+import { findOnsetTimes, getExcerpt, getLevelDb, getPeak, type Signal } from './helpers/signal';
 import { findFundamentalHz, getCents, getPowerSpectrum } from './helpers/spectrum';
 
 const startEngine = (engine: AudioEngine) => engine.start();
@@ -46,26 +47,48 @@ describe('clicks', () => {
     expect(findOnsetTimes(getExcerpt(audio))).toEqual(clickTimes.map((time) => expect.closeTo(time, 3)));
   });
 
-  it('are higher and louder when accented', async () => {
-    const audio = await renderEngine(0.7, [
-      [0, startEngine],
-      [0, (engine) => engine.clickAt(0.1, true)],
-      [0.3, (engine) => engine.clickAt(0.4, false)],
-    ]);
-    const [accent, beat] = [getExcerpt(audio, 0.1, 0.143), getExcerpt(audio, 0.4, 0.443)];
-    expect(findFundamentalHz(getPowerSpectrum(accent))).toBeGreaterThan(
-      1.3 * findFundamentalHz(getPowerSpectrum(beat)),
-    );
-    expect(getLevelDb(accent)).toBeGreaterThan(getLevelDb(beat) + 3);
-  });
+  describe('when accented', () => {
+    let accent: Signal;
+    let beat: Signal;
 
-  it('are cancelled unless they have begun, and the one that has begun still ends', async () => {
-    const audio = await renderEngine(0.6, [
+    beforeAll(async () => {
+      const audio = await renderEngine(0.7, [
+        [0, startEngine],
+        [0, (engine) => engine.clickAt(0.1, true)],
+        [0.3, (engine) => engine.clickAt(0.4, false)],
+      ]);
+      accent = getExcerpt(audio, 0.1, 0.143);
+      beat = getExcerpt(audio, 0.4, 0.443);
+    });
+
+    it('are higher', () => {
+      expect(findFundamentalHz(getPowerSpectrum(accent))).toBeGreaterThan(
+        1.3 * findFundamentalHz(getPowerSpectrum(beat)),
+      );
+    });
+
+    it('are louder', () => {
+      expect(getLevelDb(accent)).toBeGreaterThan(getLevelDb(beat) + 3);
+    });
+  });
+});
+
+describe('cancelClicks', () => {
+  let audio: RenderedAudio;
+
+  beforeAll(async () => {
+    audio = await renderEngine(0.6, [
       [0, startEngine],
       [0.1, (engine) => [0.199, 0.4].forEach((time) => engine.clickAt(time, false))],
       [0.2, (engine) => engine.cancelClicks()],
     ]);
+  });
+
+  it('removes only the clicks that have not begun', () => {
     expect(findOnsetTimes(getExcerpt(audio))).toEqual([expect.closeTo(0.199, 3)]);
+  });
+
+  it('lets a click that has begun decay to silence', () => {
     expect(getPeak(getExcerpt(audio, 0.35))).toBeLessThan(1e-4);
   });
 });

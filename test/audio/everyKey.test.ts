@@ -34,7 +34,7 @@ async function measureKeys(stop: Stop, sampleRate: number) {
     const expectedHz = getExpectedHz(stop, midi);
     const steady = getExcerpt(audio, getOnTime(index) + 0.35, getOnTime(index) + HOLD_SECONDS);
     const spectrum = getPowerSpectrum(steady);
-    const speechEndTime = getOnTime(index) + Math.max(0.02, 2 / expectedHz);
+    const attackEndTime = getOnTime(index) + Math.max(0.02, 2 / expectedHz);
     return {
       midi,
       expectedHz,
@@ -42,7 +42,7 @@ async function measureKeys(stop: Stop, sampleRate: number) {
       inharmonicDb: getInharmonicDb(spectrum, expectedHz),
       smallSpeakerDb: getAWeightedDb(applySmallSpeaker(spectrum)),
       earlyLevelDb:
-        getLevelDb(getExcerpt(audio, speechEndTime - 1 / expectedHz, speechEndTime)) - getLevelDb(steady),
+        getLevelDb(getExcerpt(audio, attackEndTime - 1 / expectedHz, attackEndTime)) - getLevelDb(steady),
     };
   });
 }

@@ -3,7 +3,7 @@ import { STOPS } from '../../src/services/audio/stops';
 import { createNodeFactory } from '../../src/services/audio/synthesizer/nodeFactory';
 import { createRoom } from '../../src/services/audio/synthesizer/room';
 import {
-  asLibraryContext,
+  castToLibraryContext,
   createOfflineContext,
   GRAPH_CONSTRUCTORS,
   renderContext,
@@ -20,7 +20,7 @@ const HOP_SECONDS = 0.005;
 
 function renderImpulseResponse(hasReverb: boolean): Promise<RenderedAudio> {
   const context = createOfflineContext({ seconds: RESPONSE_SECONDS });
-  const factory = createNodeFactory(GRAPH_CONSTRUCTORS, asLibraryContext(context));
+  const factory = createNodeFactory(GRAPH_CONSTRUCTORS, castToLibraryContext(context));
   const impulse = factory.context.createBuffer(1, 2, context.sampleRate);
   impulse.copyToChannel(Float32Array.of(1, 0), 0);
   const source = factory.createBufferSource();

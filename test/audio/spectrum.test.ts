@@ -57,10 +57,10 @@ describe.each(mixtureKeys)('Mixture III at MIDI $midi', ({ midi, rankRatios }) =
 
   it("sounds nothing but the 8', the 4' and the harmonics of those ranks", () => {
     const audibleRatios = levelsDb.flatMap((levelDb, index) => (levelDb > -50 ? [index + 1] : []));
-    const foreignRatios = audibleRatios.filter(
+    const unexpectedRatios = audibleRatios.filter(
       (ratio) => ratio > 2 && rankRatios.every((rank) => ratio % rank > 0),
     );
-    expect(foreignRatios).toEqual([]);
+    expect(unexpectedRatios).toEqual([]);
   });
 
   it("has a quiet 8' at the pitch of the key", () => {

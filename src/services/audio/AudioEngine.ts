@@ -26,6 +26,9 @@ export interface AudioEngine {
   clickAt(time: number, accent: boolean): void;
   /** Cancels the clicks that have not begun. */
   cancelClicks(): void;
-  /** Calls `listener` when a call, an alarm or another app takes the output. Returns the unsubscribe function. */
+  /**
+   * Calls `listener` when a call, an alarm or another app takes the output, when headphones are unplugged
+   * (iOS only), or when the output has stopped and does not recover. Returns the unsubscribe function.
+   */
   subscribeToInterruptions(listener: () => void): () => void;
 }

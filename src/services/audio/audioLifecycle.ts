@@ -4,10 +4,21 @@ import type { AudioApi } from './audioApi';
 import { resumeContext } from './resumeContext';
 import { UPDATE_INTERVAL_MS, type Synthesizer } from './synthesizer/createSynthesizer';
 
-/** Owns the audio context and the audio focus, and hands out the synthesizer only while it may be called. */
+/** After a route change the library restarts the output by itself; `state` is 'suspended' until then. */
+const RECOVERY_TIMEOUT_MS = 1000;
+
+interface LifecycleCallbacks {
+  buildSynthesizer(context: AudioContext): Synthesizer;
+  /** Called after each start, and after the library has restarted the output. */
+  onRunning(synthesizer: Synthesizer): void;
+  /** Called from a timer when the output has not recovered within `RECOVERY_TIMEOUT_MS`. */
+  onOutputLost(): void;
+}
+
+/** Owns the audio context and the audio focus, and returns the synthesizer only while it may be called. */
 export function createAudioLifecycle(
   audioApi: AudioApi,
-  buildSynthesizer: (context: AudioContext) => Synthesizer,
+  { buildSynthesizer, onRunning, onOutputLost }: LifecycleCallbacks,
 ) {
   const { AudioManager } = audioApi;
   let context: AudioContext | undefined;
@@ -27,17 +38,34 @@ export function createAudioLifecycle(
 
   // Native graph calls fill a queue that drains only while rendering; a full queue hangs the JS thread.
   function getRunningSynthesizer(): Synthesizer | undefined {
-    if (updateTimer === undefined) return undefined;
+    if (updateTimer === undefined || !synthesizer) return undefined;
     if (context?.state !== 'running') {
       isGraphStale = true;
       return undefined;
     }
-    if (isGraphStale) synthesizer?.silence();
-    isGraphStale = false;
+    if (isGraphStale) {
+      isGraphStale = false;
+      synthesizer.silence();
+      onRunning(synthesizer);
+    }
     return synthesizer;
   }
 
-  function deactivate(): void {
+  function startUpdates(): void {
+    // Counted in timer ticks, so a stall of the JS thread does not cause the timeout.
+    let stoppedMs = 0;
+    updateTimer = setInterval(() => {
+      const runningSynthesizer = getRunningSynthesizer();
+      runningSynthesizer?.update();
+      stoppedMs = runningSynthesizer ? 0 : stoppedMs + UPDATE_INTERVAL_MS;
+      if (stoppedMs < RECOVERY_TIMEOUT_MS) return;
+      void suspend();
+      onOutputLost();
+    }, UPDATE_INTERVAL_MS);
+  }
+
+  /** Also silences the graph, if it is still running. */
+  function stopUpdates(): void {
     getRunningSynthesizer()?.silence();
     clearInterval(updateTimer);
     updateTimer = undefined;
@@ -55,7 +83,7 @@ export function createAudioLifecycle(
 
   async function startOutput(): Promise<void> {
     if (!isStartRequested || getRunningSynthesizer()) return;
-    deactivate();
+    stopUpdates();
     // A stopped graph cannot be silenced before it runs again, so its frozen notes would sound.
     if (isGraphStale) await discardContext();
     try {
@@ -66,19 +94,22 @@ export function createAudioLifecycle(
       context ??= new audioApi.AudioContext();
       await resumeContext(context);
       synthesizer ??= buildSynthesizer(context);
+      onRunning(synthesizer);
     } catch (error) {
       await discardContext();
       AudioManager.observeAudioInterruptions(false);
       throw error;
     }
-    updateTimer = setInterval(() => getRunningSynthesizer()?.update(), UPDATE_INTERVAL_MS);
+    startUpdates();
   }
 
   async function suspendOutput(): Promise<void> {
-    deactivate();
+    stopUpdates();
     try {
       AudioManager.observeAudioInterruptions(false);
-      await context?.suspend();
+      // Native suspend() ignores a context that the system stopped, and the library restarts it when an iOS
+      // interruption ends or an Android stream reopens. Its frozen notes would then sound indefinitely.
+      await (isGraphStale ? discardContext() : context?.suspend());
     } catch {
       await discardContext();
     }
@@ -90,18 +121,22 @@ export function createAudioLifecycle(
     return lastTransition;
   }
 
+  function start(): Promise<void> {
+    isStartRequested = true;
+    return enqueueTransition(startOutput);
+  }
+
+  function suspend(): Promise<void> {
+    isStartRequested = false;
+    stopUpdates();
+    return enqueueTransition(suspendOutput);
+  }
+
   return {
     getRunningSynthesizer,
     getCurrentTime,
     convertToContextTime: (time = 0) => time - clockOffset,
-    start(): Promise<void> {
-      isStartRequested = true;
-      return enqueueTransition(startOutput);
-    },
-    suspend(): Promise<void> {
-      isStartRequested = false;
-      deactivate();
-      return enqueueTransition(suspendOutput);
-    },
+    start,
+    suspend,
   };
 }

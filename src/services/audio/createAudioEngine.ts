@@ -1,23 +1,22 @@
-import type { AudioEventSubscription } from 'react-native-audio-api';
-
 import type { AudioApi } from './audioApi';
 import type { AudioEngine } from './AudioEngine';
 import { createAudioLifecycle } from './audioLifecycle';
 import { STOPS } from './stops';
 import { createSynthesizer } from './synthesizer/createSynthesizer';
+import { subscribeToSystemInterruptions } from './systemInterruptions';
 
 export function createAudioEngine(audioApi: AudioApi): AudioEngine {
   let volume = 1;
-  const lifecycle = createAudioLifecycle(audioApi, (context) =>
-    createSynthesizer(audioApi, context, { volume, hasReverb: true }),
-  );
+  const interruptionListeners = new Set<() => void>();
+  const lifecycle = createAudioLifecycle(audioApi, {
+    buildSynthesizer: (context) => createSynthesizer(audioApi, context, { volume, hasReverb: true }),
+    onRunning: (synthesizer) => synthesizer.setVolume(volume),
+    onOutputLost: () => interruptionListeners.forEach((listener) => listener()),
+  });
   const { convertToContextTime, getRunningSynthesizer } = lifecycle;
 
   return {
-    async start() {
-      await lifecycle.start();
-      getRunningSynthesizer()?.setVolume(volume);
-    },
+    start: lifecycle.start,
     suspend: lifecycle.suspend,
     now: lifecycle.getCurrentTime,
     noteOn: (midi, stopId, layer, time) =>
@@ -32,14 +31,12 @@ export function createAudioEngine(audioApi: AudioApi): AudioEngine {
     clickAt: (time, accent) => getRunningSynthesizer()?.clickAt(convertToContextTime(time), accent),
     cancelClicks: () => getRunningSynthesizer()?.cancelClicks(),
     subscribeToInterruptions(listener) {
-      // The library's web build returns no subscription.
-      const subscription: AudioEventSubscription | undefined = audioApi.AudioManager.addSystemEventListener(
-        'interruption',
-        ({ type }) => {
-          if (type === 'began') listener();
-        },
-      );
-      return () => subscription?.remove();
+      interruptionListeners.add(listener);
+      const unsubscribeFromSystem = subscribeToSystemInterruptions(audioApi.AudioManager, listener);
+      return () => {
+        interruptionListeners.delete(listener);
+        unsubscribeFromSystem();
+      };
     },
   };
 }

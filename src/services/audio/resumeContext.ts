@@ -5,10 +5,10 @@ const POLL_INTERVAL_MS = 10;
 
 /** Resolves once `context` is running. On Android `state` can lag the promise of `resume()`. */
 export async function resumeContext(context: AudioContext): Promise<void> {
-  let timeout: ReturnType<typeof setTimeout> | undefined;
-  let poll: ReturnType<typeof setInterval> | undefined;
-  const expiry = new Promise<never>((_, reject) => {
-    timeout = setTimeout(
+  let timeoutTimer: ReturnType<typeof setTimeout> | undefined;
+  let pollTimer: ReturnType<typeof setInterval> | undefined;
+  const timeoutRejection = new Promise<never>((_, reject) => {
+    timeoutTimer = setTimeout(
       () =>
         reject(
           new Error(`context.state is "${context.state}" after ${RESUME_TIMEOUT_MS} ms, expected "running"`),
@@ -18,14 +18,14 @@ export async function resumeContext(context: AudioContext): Promise<void> {
   });
   const waitUntilRunning = () =>
     new Promise<void>((resolve) => {
-      poll = setInterval(() => context.state === 'running' && resolve(), POLL_INTERVAL_MS);
+      pollTimer = setInterval(() => context.state === 'running' && resolve(), POLL_INTERVAL_MS);
     });
 
   try {
-    await Promise.race([context.resume(), expiry]);
-    if (context.state !== 'running') await Promise.race([waitUntilRunning(), expiry]);
+    await Promise.race([context.resume(), timeoutRejection]);
+    if (context.state !== 'running') await Promise.race([waitUntilRunning(), timeoutRejection]);
   } finally {
-    clearTimeout(timeout);
-    clearInterval(poll);
+    clearTimeout(timeoutTimer);
+    clearInterval(pollTimer);
   }
 }

@@ -1,3 +1,5 @@
+import { EventEmitter } from 'node:events';
+
 import type { AudioApi } from '../../../src/services/audio/audioApi';
 
 interface FakeNode {
@@ -5,28 +7,42 @@ interface FakeNode {
   consumers: Set<FakeNode>;
 }
 
-type InterruptionListener = (event: { type: 'began' | 'ended' }) => void;
+interface SystemEvents {
+  interruption: { type: 'began' | 'ended' };
+  routeChange: { reason: 'NewDeviceAvailable' | 'OldDeviceUnavailable' };
+}
+
+/** The range that the native createBuffer() accepts ends here. */
+const MAX_BUFFER_SAMPLE_RATE = 96_000;
 
 export function createFakeAudioManager() {
-  const listeners = new Set<InterruptionListener>();
+  const emitter = new EventEmitter();
   return {
     setAudioSessionOptions: jest.fn(),
     observeAudioInterruptions: jest.fn(),
-    addSystemEventListener: jest.fn().mockImplementation((_: string, listener: InterruptionListener) => {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
+    addSystemEventListener: jest.fn().mockImplementation((name: string, listener: () => void) => {
+      emitter.on(name, listener);
+      return { remove: () => emitter.off(name, listener) };
     }),
-    emitInterruption: (type: 'began' | 'ended') => listeners.forEach((listener) => listener({ type })),
+    emitEvent: <Name extends keyof SystemEvents>(name: Name, event: SystemEvents[Name]) =>
+      emitter.emit(name, event),
   };
 }
 
 /** A stand-in for the library that renders nothing. It records the graph, and has a manual clock and state. */
-export function createFakeAudioApi() {
-  const graph = { nodes: [] as FakeNode[], riseTimes: [] as number[], callCount: 0, waveCount: 0 };
+export function createFakeAudioApi(deviceSampleRate = 48_000) {
+  const graph = {
+    nodes: [] as FakeNode[],
+    riseTimes: [] as number[],
+    targets: [] as number[],
+    callCount: 0,
+    waveCount: 0,
+  };
   const countCall = () => void graph.callCount++;
   const createParam = () => ({
     cancelScheduledValues: countCall,
     setTargetAtTime: (target: number, time: number) => {
+      graph.targets.push(target);
       if (target > 0) graph.riseTimes.push(time);
       countCall();
     },
@@ -60,22 +76,26 @@ export function createFakeAudioApi() {
   }
 
   const contexts: Context[] = [];
-  /** Stands for the device's answer to `resume()`. */
-  const resumeDevice = jest.fn(async (context: { state: string }) => void (context.state = 'running'));
+  /** The implementation of `resume()` for every context. */
+  const resumeMock = jest.fn(async (context: { state: string }) => void (context.state = 'running'));
 
   class Context {
     state = 'suspended';
     currentTime = 0;
-    sampleRate = 48_000;
+    sampleRate = deviceSampleRate;
     destination: FakeNode = { options: {}, consumers: new Set() };
-    resume = () => resumeDevice(this);
+    resume = () => resumeMock(this);
     suspend = jest.fn(async () => void (this.state = 'suspended'));
     close = async () => void (this.state = 'closed');
     createOscillator = () => new Node();
     createBufferSource = () => new Node();
     createConstantSource = () => new Node();
     createWaveShaper = () => new Node();
-    createBuffer = (_channelCount: number, length: number) => ({ length, copyToChannel: countCall });
+    createBuffer = (_channelCount: number, _frameCount: number, sampleRate: number) => {
+      if (sampleRate > MAX_BUFFER_SAMPLE_RATE)
+        throw new RangeError(`sampleRate ${sampleRate} exceeds ${MAX_BUFFER_SAMPLE_RATE}`);
+      return { copyToChannel: countCall };
+    };
 
     constructor() {
       contexts.push(this);
@@ -107,7 +127,7 @@ export function createFakeAudioApi() {
     contexts,
     getContext,
     graph,
-    resumeDevice,
+    resumeMock,
     getConnectionCount: () => graph.nodes.reduce((count, { consumers }) => count + consumers.size, 0),
     /** Advances the audio clock and Jest's fake timers together. */
     advanceTime(seconds: number): void {

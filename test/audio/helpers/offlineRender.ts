@@ -21,7 +21,7 @@ const SUSPEND_REGISTRATION_MS = { fixed: 100, perStep: 0.1 };
 // node-web-audio-api implements the same Web Audio interfaces; the library's classes only add private members.
 export const GRAPH_CONSTRUCTORS = { ...webAudio, GainNode: AnchoredGainNode } as unknown as GraphConstructors;
 
-export function asLibraryContext(context: OfflineAudioContext): BaseAudioContext {
+export function castToLibraryContext(context: OfflineAudioContext): BaseAudioContext {
   return context as unknown as BaseAudioContext;
 }
 
@@ -74,7 +74,7 @@ export async function renderContextInSteps(
 
 function createOfflineSynthesizer(context: OfflineAudioContext, options: RenderOptions): Synthesizer {
   const { volume = DEFAULT_SETTINGS.volume, hasReverb = true } = options;
-  return createSynthesizer(GRAPH_CONSTRUCTORS, asLibraryContext(context), { volume, hasReverb });
+  return createSynthesizer(GRAPH_CONSTRUCTORS, castToLibraryContext(context), { volume, hasReverb });
 }
 
 /** Renders the events that `schedule` adds with explicit times. No voice is reused, so 32 notes fit. */

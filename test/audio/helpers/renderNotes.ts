@@ -39,8 +39,8 @@ export function renderScore(notes: readonly ScoreNote[], options: RenderOptions)
   ].sort((left, right) => left.time - right.time);
 
   return renderSynthesizerInSteps(options, (synthesizer, stepIndex) => {
-    const horizonTime = (stepIndex * UPDATE_INTERVAL_MS) / 1000 + LOOKAHEAD_SECONDS;
-    const dueEvents = events.splice(0, events.filter(({ time }) => time < horizonTime).length);
+    const lookaheadEndTime = (stepIndex * UPDATE_INTERVAL_MS) / 1000 + LOOKAHEAD_SECONDS;
+    const dueEvents = events.splice(0, events.filter(({ time }) => time < lookaheadEndTime).length);
     for (const { note, time, isOn } of dueEvents) {
       if (isOn) synthesizer.noteOn(note.midi, note.stop, note.layer ?? 0, time);
       else synthesizer.noteOff(note.midi, note.layer ?? 0, time);

@@ -3,6 +3,8 @@ import type { AudioNode } from 'react-native-audio-api';
 import type { NodeFactory } from './nodeFactory';
 
 const LOOP_SECONDS = 0.5;
+/** The native createBuffer() throws above this rate, but a context takes any rate of the output device. */
+const MAX_BUFFER_SAMPLE_RATE = 96_000;
 const CENTER_HZ = 1400;
 const QUALITY_FACTOR = 0.9;
 // The Lehmer generator: a fixed sequence makes renders repeatable.
@@ -23,8 +25,9 @@ function createWhiteNoise(frameCount: number): Float32Array<ArrayBuffer> {
 /** Band-limited noise at an RMS level near 1, shared by the chiff of every voice. */
 export function createNoise(factory: NodeFactory): AudioNode {
   const { sampleRate } = factory.context;
-  const buffer = factory.context.createBuffer(1, Math.round(LOOP_SECONDS * sampleRate), sampleRate);
-  buffer.copyToChannel(createWhiteNoise(buffer.length), 0);
+  const frameCount = Math.round(LOOP_SECONDS * sampleRate);
+  const buffer = factory.context.createBuffer(1, frameCount, Math.min(sampleRate, MAX_BUFFER_SAMPLE_RATE));
+  buffer.copyToChannel(createWhiteNoise(frameCount), 0);
 
   const source = factory.createBufferSource();
   source.buffer = buffer;

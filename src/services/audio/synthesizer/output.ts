@@ -13,7 +13,7 @@ const CURVE_LENGTH = 1025;
 const VOLUME_EXPONENT = 1.5;
 const VOLUME_TIME_CONSTANT_SECONDS = 0.02;
 
-function clipSoftly(sample: number): number {
+function applySoftClip(sample: number): number {
   const excess = Math.abs(sample) - SOFT_CLIP_THRESHOLD;
   if (excess <= 0) return sample;
   const kneeHeight = SOFT_CLIP_CEILING - SOFT_CLIP_THRESHOLD;
@@ -29,7 +29,7 @@ export function createOutput(factory: NodeFactory, initialVolume: number) {
   const input = factory.createStereoGain(getVolumeGain(initialVolume));
   const softClip = factory.createWaveShaper();
   softClip.curve = Float32Array.from({ length: CURVE_LENGTH }, (_, index) =>
-    clipSoftly(SOFT_CLIP_INPUT_RANGE * ((2 * index) / (CURVE_LENGTH - 1) - 1)),
+    applySoftClip(SOFT_CLIP_INPUT_RANGE * ((2 * index) / (CURVE_LENGTH - 1) - 1)),
   );
   input.connect(softClip);
   softClip.connect(factory.context.destination);

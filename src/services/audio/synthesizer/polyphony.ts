@@ -25,7 +25,7 @@ function getStealTimes(notes: readonly Note[]): Map<Note, number> {
 
 /**
  * Steals the oldest held note wherever the limit is exceeded. `notes` is ordered by `onTime`.
- * Steals from `earliestTime` on are planned anew, because a live note, a release or a cancelled layer
+ * Steals from `earliestTime` on are recomputed, because a live note, a release or a cancelled layer
  * can move a scheduled steal or make it unnecessary.
  */
 export function limitPolyphony(notes: readonly Note[], earliestTime: number): void {

@@ -24,7 +24,7 @@ function getStageDelays(): number[] {
   return weights.map((weight) => (REVERB_TAIL_SECONDS * weight) / totalWeight);
 }
 
-function connectAll(sources: readonly AudioNode[], destination: AudioNode): AudioNode {
+function connectSources(sources: readonly AudioNode[], destination: AudioNode): AudioNode {
   for (const source of sources) source.connect(destination);
   return destination;
 }
@@ -58,18 +58,18 @@ export function connectReverb(factory: NodeFactory, input: AudioNode, output: Au
   for (const [index, delaySeconds] of getStageDelays().entries()) {
     // Amplifying the direct branch equals attenuating the delayed one, and saves a node per stage.
     const directGain = convertDbToGain(DECAY_DB_PER_SECOND * delaySeconds);
-    const direct = connectAll(sumTerms, factory.createMonoGain(directGain));
-    const delay = connectAll(differenceTerms, createWholeFrameDelay(factory, delaySeconds));
+    const direct = connectSources(sumTerms, factory.createMonoGain(directGain));
+    const delay = connectSources(differenceTerms, createWholeFrameDelay(factory, delaySeconds));
     const delayed =
-      index < DAMPED_STAGE_COUNT ? connectAll([delay], createDamping(factory, delaySeconds)) : delay;
+      index < DAMPED_STAGE_COUNT ? connectSources([delay], createDamping(factory, delaySeconds)) : delay;
     sumTerms = [direct, delayed];
-    differenceTerms = [direct, connectAll([delayed], factory.createMonoGain(-1))];
+    differenceTerms = [direct, connectSources([delayed], factory.createMonoGain(-1))];
     powerGain *= 1 + directGain ** 2;
   }
 
   const connectChannel = (terms: readonly AudioNode[], pan: number) => {
-    const normalized = connectAll(terms, factory.createMonoGain(1 / Math.sqrt(powerGain)));
-    connectAll([normalized], factory.createPanner(pan)).connect(output);
+    const normalized = connectSources(terms, factory.createMonoGain(1 / Math.sqrt(powerGain)));
+    connectSources([normalized], factory.createPanner(pan)).connect(output);
   };
   connectChannel(sumTerms, -1);
   connectChannel(differenceTerms, 1);

@@ -19,10 +19,10 @@ export function createRoom(factory: NodeFactory, output: AudioNode, hasReverb: b
   if (hasReverb) connectReverb(factory, bus, wet);
 
   // Native nodes without an active input are not processed, which would cut the reverb tail.
-  const silence = factory.createConstantSource();
-  silence.offset.value = 0;
-  silence.connect(bus);
-  silence.start();
+  const silentSource = factory.createConstantSource();
+  silentSource.offset.value = 0;
+  silentSource.connect(bus);
+  silentSource.start();
 
   return {
     bus,

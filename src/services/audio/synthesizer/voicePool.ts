@@ -12,17 +12,21 @@ const VOICE_COUNT = 32;
 
 export type VoicePool = ReturnType<typeof createVoicePool>;
 
-/** A note that has not begun is silent, so it can give its voice to an earlier or a longer note. */
-function findDonor(notes: readonly Note[], recipient: Note, earliestTime: number): Note | undefined {
+/** A note that has not begun is silent, so its voice can be reassigned to an earlier or a longer note. */
+function findPreemptibleNote(
+  notes: readonly Note[],
+  waitingNote: Note,
+  earliestTime: number,
+): Note | undefined {
   return notes.findLast(
     ({ voice, onsetTime, onTime, offTime }) =>
       voice &&
       onsetTime >= earliestTime &&
-      (onTime > recipient.onTime || (onTime === recipient.onTime && offTime < recipient.offTime)),
+      (onTime > waitingNote.onTime || (onTime === waitingNote.onTime && offTime < waitingNote.offTime)),
   );
 }
 
-/** Cuts the earliest releases short until a voice is on its way for each waiting note. */
+/** Cuts the earliest releases short until one voice is being freed for each waiting note. */
 function reclaimVoices(notes: readonly Note[], earliestTime: number): void {
   const waitingCount = notes.filter(({ voice }) => !voice).length;
   if (waitingCount === 0) return;
@@ -53,8 +57,9 @@ export function createVoicePool(factory: NodeFactory, output: AudioNode) {
     note: Note,
     { currentTime, earliestTime }: ClockReading,
   ): void {
-    const donor = freeVoices.length === 0 ? findDonor(notes, note, earliestTime) : undefined;
-    if (donor) freeVoice(donor, currentTime);
+    const preemptedNote =
+      freeVoices.length === 0 ? findPreemptibleNote(notes, note, earliestTime) : undefined;
+    if (preemptedNote) freeVoice(preemptedNote, currentTime);
     note.voice = freeVoices.pop();
     if (!note.voice) return;
     note.onsetTime = Math.max(note.onTime, earliestTime);
