@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from './src/components/notices/ToastHost';
 import { useAppReady } from './src/hooks/useAppReady';
 import { createStoresContextValue, StoresContext } from './src/hooks/useStores';
 import { AppNavigator } from './src/navigation/AppNavigator';
@@ -27,6 +28,7 @@ export function App({ services, children }: AppProps) {
         <NavigationBar hidden />
         <StoresContext value={stores}>
           {isReady && <AppNavigator />}
+          <ToastHost />
           {children}
         </StoresContext>
       </SafeAreaProvider>

@@ -10,8 +10,8 @@ import { applyScenario } from './scenarios';
 
 const deviceServices = createDeviceServices();
 
-if (Platform.OS === 'web') {
-  const services = applyScenario(new URLSearchParams(window.location.search).get('scenario'), {
+async function startBrowserPreview() {
+  const services = await applyScenario(new URLSearchParams(window.location.search).get('scenario'), {
     ...deviceServices,
     audioEngine: startAfterUserGesture(deviceServices.audioEngine),
     device: mapEscapeToBack(deviceServices.device),
@@ -22,6 +22,7 @@ if (Platform.OS === 'web') {
       <ComputerKeyboard />
     </App>
   ));
-} else {
-  registerRootComponent(() => <App services={deviceServices} />);
 }
+
+if (Platform.OS === 'web') void startBrowserPreview();
+else registerRootComponent(() => <App services={deviceServices} />);

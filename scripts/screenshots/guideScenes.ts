@@ -1,16 +1,29 @@
 import { GUIDE_STEPS } from '../../src/domain/guide/guideSteps';
 import { createRange } from '../../src/domain/math';
-import { NOTE_NAMINGS } from '../../src/domain/music/noteNames';
+import { NOTE_NAMINGS, type NoteNaming } from '../../src/domain/music/noteNames';
 import type { Scene } from './Scene';
 
-const STEP_SCENES = NOTE_NAMINGS.flatMap((noteNaming) =>
-  GUIDE_STEPS.flatMap(({ instruction }, guideStep) =>
-    noteNaming === 'letter' || instruction.includes('{')
-      ? {
-          name: `guide-step-${String(guideStep + 1).padStart(2, '0')}-${noteNaming}`,
-          settings: { guideStep, noteNaming },
-        }
-      : [],
+const RECORD_STEP_INDEX = GUIDE_STEPS.findIndex(({ transport }) => transport === 'empty');
+
+/** A step that plays the guide's recording is reached by making that recording. */
+function createStepScene(stepIndex: number, noteNaming: NoteNaming): Scene {
+  const name = `guide-step-${String(stepIndex + 1).padStart(2, '0')}-${noteNaming}`;
+  if (GUIDE_STEPS[stepIndex]?.transport !== 'guideRecording')
+    return { name, settings: { guideStep: stepIndex, noteNaming } };
+  return {
+    name,
+    settings: { guideStep: RECORD_STEP_INDEX, noteNaming },
+    async prepare(app) {
+      await app.recordKeys(12, 16);
+      await app.get('play-button').waitFor();
+      if (stepIndex > RECORD_STEP_INDEX + 1) await app.tap('guide-next');
+    },
+  };
+}
+
+const STEP_SCENES = GUIDE_STEPS.flatMap(({ instruction }, stepIndex) =>
+  (instruction.includes('{') ? NOTE_NAMINGS : (['letter'] as const)).map((noteNaming) =>
+    createStepScene(stepIndex, noteNaming),
   ),
 );
 

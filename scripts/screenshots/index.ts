@@ -7,9 +7,10 @@ import { startPreviewServer } from '../../test/e2e/previewServer';
 import { WINDOW_SIZES, type WindowSize } from '../../test/e2e/windowSizes';
 import { GUIDE_SCENES } from './guideScenes';
 import { ORGAN_SCENES } from './organScenes';
+import { RECORDING_SCENES } from './recordingScenes';
 import type { Scene } from './Scene';
 
-const SCENES = [...ORGAN_SCENES, ...GUIDE_SCENES];
+const SCENES = [...ORGAN_SCENES, ...GUIDE_SCENES, ...RECORDING_SCENES];
 const SETTLE_DURATION_MS = 350;
 
 async function captureScene(

@@ -18,11 +18,12 @@ const FONT_SOURCES = {
   ...MaterialCommunityIcons.font,
 };
 
-/** Launches the app, and hides the splash screen once the fonts and the settings are ready. */
-export function useAppReady({ lifecycle, settings }: Stores): boolean {
+/** Launches the app, and hides the splash screen once the fonts and the stored data are ready. */
+export function useAppReady({ lifecycle, settings, library }: Stores): boolean {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const areSettingsRead = useStore(settings, (state) => state.status !== 'loading');
-  const isReady = (areFontsLoaded || fontError !== null) && areSettingsRead;
+  const isLibraryRead = useStore(library, (state) => state.status !== 'loading');
+  const isReady = (areFontsLoaded || fontError !== null) && areSettingsRead && isLibraryRead;
 
   useEffect(() => lifecycle.getState().launchApp(), [lifecycle]);
   useEffect(() => {

@@ -34,6 +34,10 @@ export const useAudioStore = createStoreHook((stores) => stores.audio);
 export const useGuideStore = createStoreHook((stores) => stores.guideView);
 export const useSequencerStore = createStoreHook((stores) => stores.sequencerView);
 export const useKeyboardStore = createStoreHook((stores) => stores.keyboardView);
+export const useLibraryStore = createStoreHook((stores) => stores.library);
+export const useLifecycleStore = createStoreHook((stores) => stores.lifecycle);
+export const useMetronomeStore = createStoreHook((stores) => stores.metronome);
+export const useTransportStore = createStoreHook((stores) => stores.transport);
 export const useSettingsStore = createStoreHook((stores) => stores.settings);
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {

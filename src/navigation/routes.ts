@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type RouteParameters = {
   Organ: undefined;
   Guide: undefined;
+  Recordings: undefined;
   Settings: undefined;
 };
 

@@ -3,8 +3,12 @@ import type { AppStatus, Device } from '../services/device/Device';
 import type { Services } from '../services/Services';
 import type { AudioStore } from './audioStore';
 import type { KeyboardStore } from './keyboardStore';
+import type { LibraryStore } from './libraryStore';
+import type { MetronomeStore } from './metronomeStore';
+import type { Notify } from './notices';
 import type { SequencerStore } from './sequencerStore';
 import type { SettingsStore } from './settingsStore';
+import type { TransportStore } from './transport/transportStore';
 
 export interface LifecycleState {
   isInForeground: boolean;
@@ -12,7 +16,10 @@ export interface LifecycleState {
   isInstrumentFocused: boolean;
   /** Loads the stored data, starts the sound and follows the system. Returns the teardown function. */
   launchApp(): () => void;
+  /** Reads the stored settings, and reports it if they cannot be read. */
+  loadSettings(): Promise<void>;
   focusInstrument(): void;
+  /** Stops what the next screen has no control for, and saves a recording in progress. */
   blurInstrument(): void;
   /** Ends everything that sounds and saves what is unsaved. Nothing resumes unasked. */
   silenceOrgan(): void;
@@ -24,11 +31,15 @@ interface Dependencies {
   audio: AudioStore;
   keyboard: KeyboardStore;
   sequencer: SequencerStore;
+  metronome: MetronomeStore;
+  library: LibraryStore;
+  transport: TransportStore;
+  notify: Notify;
 }
 
 export function createLifecycleStore(
   { audioEngine, device }: Services,
-  { settings, audio, keyboard, sequencer }: Dependencies,
+  { settings, audio, keyboard, sequencer, metronome, library, transport, notify }: Dependencies,
 ): StoreApi<LifecycleState> {
   const store = createStore<LifecycleState>((set, get) => {
     function handleAppStatus(status: AppStatus) {
@@ -46,7 +57,8 @@ export function createLifecycleStore(
       launchApp() {
         const unsubscribeFromStatus = device.subscribeToAppStatus(handleAppStatus);
         const unsubscribeFromInterruptions = audioEngine.subscribeToInterruptions(get().silenceOrgan);
-        void settings.getState().loadSettings();
+        void get().loadSettings();
+        void library.getState().loadLibrary();
         void audio.getState().startAudio();
         return () => {
           unsubscribeFromStatus();
@@ -55,15 +67,26 @@ export function createLifecycleStore(
         };
       },
 
+      async loadSettings() {
+        await settings.getState().loadSettings();
+        const { status } = settings.getState();
+        if (status !== 'loaded' && status !== 'loading')
+          notify({ type: 'settingsUnreadable', failure: status });
+      },
+
       focusInstrument: () => set({ isInstrumentFocused: true }),
 
       blurInstrument() {
         keyboard.getState().releaseAllKeys();
+        transport.getState().stopTransport();
+        metronome.getState().stopMetronome();
         set({ isInstrumentFocused: false });
       },
 
       silenceOrgan() {
         keyboard.getState().releaseAllKeys();
+        transport.getState().pauseTransport();
+        metronome.getState().stopMetronome();
         sequencer.getState().stopSequence();
         audio.getState().suspendAudio();
         void settings.getState().flushSettings();

@@ -63,6 +63,8 @@ const NOTE_COLORS = [
   '#F573D0',
 ];
 
+export const LAYER_COLORS = ['#F0BE5A', '#38CDE0', '#F573D0', '#7FDB63'];
+
 /** `semitones` is a MIDI number, a key index or a pitch class. */
 export function getNoteColor(semitones: number): string {
   return NOTE_COLORS[getPitchClass(semitones)] ?? colors.primary;

@@ -33,7 +33,7 @@ export class AppDriver {
       await page.addInitScript(`localStorage.settings ??= ${storedSettings}`);
     }
     await page.goto(scenario ? `${baseUrl}/?scenario=${scenario}` : baseUrl);
-    await page.getByTestId('key-0').waitFor();
+    await page.getByRole('button').first().waitFor();
     return new AppDriver(page, session);
   }
 
@@ -100,6 +100,25 @@ export class AppDriver {
     await (await locator.elementHandle())?.waitForElementState('stable');
     await this.placeFingers([[fingerId, await this.getPoint(locator)]]);
     await this.liftFingers(fingerId);
+  }
+
+  async tapAll(...testIds: string[]): Promise<void> {
+    for (const testId of testIds) await this.tap(testId);
+  }
+
+  /** Records the keys one after the other, as a new recording or as a layer of the loaded one. */
+  async recordKeys(...keyIndices: number[]): Promise<void> {
+    await this.tap('record-button');
+    await this.get('record-timer').waitFor();
+    for (const keyIndex of keyIndices) await this.playKey(keyIndex, 250);
+    await this.tap('record-button');
+    await this.get('record-timer').waitFor({ state: 'hidden' });
+  }
+
+  async loadRecording(rowIndex: number): Promise<void> {
+    await this.tap('recordings-button');
+    await this.tap(this.get('recording-load').nth(rowIndex));
+    await this.get('play-button').waitFor();
   }
 
   getHeldKeyIndices(): Promise<number[]> {

@@ -4,7 +4,7 @@ import { getStepMessage } from '../../src/domain/guide/stepProgress';
 import { createFakeServices, createStorageWithSettings } from '../fakes/fakeServices';
 import { advanceTime, launchStores } from './launchStores';
 
-/** Opens the guide at the 1-based `stepNumber`. */
+/** Opens the guide at the 1-based `stepNumber`, with a recording if the step needs one. */
 export async function launchGuide(stepNumber, settings = {}) {
   const storage = createStorageWithSettings({
     guideCompleted: false,
@@ -13,6 +13,10 @@ export async function launchGuide(stepNumber, settings = {}) {
   });
   const app = await launchStores(createFakeServices(storage));
   const getGuide = app.stores.guide.getState;
+  if (getGuideStep(stepNumber - 1).transport === 'guideRecording' && !('guideRecordingId' in settings)) {
+    await app.recordKeys([0], 10_000);
+    app.stores.settings.getState().updateSettings({ guideRecordingId: app.getRecordings()[0].id });
+  }
   getGuide().openGuide();
   await advanceTime(0);
   return {
@@ -60,6 +64,18 @@ function shiftAndPlay(app, direction) {
   return app.playKey(0);
 }
 
+async function runMetronome(app, durationMs) {
+  await app.stores.metronome.getState().toggleMetronome();
+  await advanceTime(durationMs);
+  app.stores.metronome.getState().stopMetronome();
+}
+
+async function listenToRecording(app, durationMs) {
+  await app.stores.transport.getState().togglePlayback();
+  await advanceTime(durationMs);
+  app.stores.transport.getState().stopTransport();
+}
+
 const ODE_TO_JOY = [16, 16, 17, 19, 19, 17, 16, 14, 12, 12, 14, 16, 14, 12, 12];
 
 /** For each step in order: input that reaches its goal, and input that nearly does. */
@@ -90,5 +106,9 @@ export const STEP_ACTIONS = [
     reachGoal: (app) => playKeys(app, ODE_TO_JOY),
     missGoal: (app) => playKeys(app, ODE_TO_JOY.slice(0, -1)),
   },
+  { reachGoal: (app) => runMetronome(app, 2100), missGoal: (app) => runMetronome(app, 1900) },
+  { reachGoal: (app) => app.recordKeys([0]), missGoal: (app) => app.recordKeys([]) },
+  { reachGoal: (app) => listenToRecording(app, 3000), missGoal: (app) => listenToRecording(app, 2900) },
+  { reachGoal: (app) => app.recordKeys([0]), missGoal: (app) => listenToRecording(app, 4000) },
   { reachGoal: (app) => app.playKey(3), missGoal: (app) => shiftOctave(app, 1) },
 ];

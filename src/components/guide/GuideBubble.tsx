@@ -95,7 +95,7 @@ export function GuideBubble({
     onPress: guide.getState().playDemonstration,
   } as const;
   const listenIcon = (
-    <Icon name="play-circle" size={variant === 'card' ? 26 : 22} color={colors.onBubbleCaption} />
+    <Icon name="volume-high" size={variant === 'card' ? 26 : 22} color={colors.onBubbleCaption} />
   );
 
   if (variant === 'strip') {

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { getGuideStep } from '../../domain/guide/guideSteps';
 import { clampNumber } from '../../domain/math';
 import { useLayout } from '../../hooks/useLayout';
+import { useGuideStore } from '../../hooks/useStores';
 import { MOUSE_ASPECT_RATIO } from '../mouse/MouseArtwork';
 import { ChordDisplay, type ChordDisplayProps } from '../organ/facade/ChordDisplay';
 import { PipeDisplay } from '../organ/facade/PipeDisplay';
 import { PitchClassIndicator } from '../organ/facade/PitchClassIndicator';
 import { TopBar } from '../organ/TopBar';
+import { TransportControls } from '../transport/TransportControls';
 import { ControlHighlight } from './ControlHighlight';
 import { GoalChips } from './GoalChips';
 import { GuideBubble } from './GuideBubble';
@@ -18,6 +21,8 @@ const GAP = 8;
 
 interface ArrangementProps {
   buttons: ReactNode;
+  /** The record button and the loaded recording, in the steps that teach them. */
+  transport: ReactNode;
 }
 
 function GuideDisplay(props: ChordDisplayProps) {
@@ -30,7 +35,7 @@ function GuideDisplay(props: ChordDisplayProps) {
 }
 
 /** A tablet: Pip, the bubble and the display side by side, before dimmed pipes. */
-function WideArrangement({ buttons }: ArrangementProps) {
+function WideArrangement({ buttons, transport }: ArrangementProps) {
   const { sidePadding, contentWidth, facade } = useLayout();
   const top = facade.topBarY + facade.buttonSize + GAP;
   const height = facade.height - top;
@@ -56,8 +61,8 @@ function WideArrangement({ buttons }: ArrangementProps) {
         </View>
       </View>
       <TopBar>
-        <View className="flex-1" />
-        <View className="flex-1 items-center">
+        <View className="flex-1">{transport}</View>
+        <View className="w-[28%] items-center">
           <GuideProgress />
         </View>
         <View className="flex-1 flex-row justify-end gap-2.5">{buttons}</View>
@@ -67,7 +72,7 @@ function WideArrangement({ buttons }: ArrangementProps) {
 }
 
 /** A phone: Pip at the left of two low rows. */
-function ShortArrangement({ buttons }: ArrangementProps) {
+function ShortArrangement({ buttons, transport }: ArrangementProps) {
   const { sidePadding, contentWidth, facade, insets } = useLayout();
   const mouseHeight = Math.min(facade.height - insets.top - 10, contentWidth * 0.16);
   const mouseWidth = mouseHeight * MOUSE_ASPECT_RATIO;
@@ -88,7 +93,8 @@ function ShortArrangement({ buttons }: ArrangementProps) {
       </View>
       <TopBar>
         <View className="flex-1 flex-row items-center gap-3 pr-1.5" style={{ marginLeft: mouseWidth + GAP }}>
-          <View className="flex-1">
+          {transport}
+          <View className="min-w-[80px] flex-1">
             <GuideProgress />
           </View>
           <GoalChips size={34} isOnBubble={false} />
@@ -100,7 +106,7 @@ function ShortArrangement({ buttons }: ArrangementProps) {
 }
 
 /** A tall window: the buttons, then Pip and the bubble, then the chips and the display. */
-function StackedArrangement({ buttons }: ArrangementProps) {
+function StackedArrangement({ buttons, transport }: ArrangementProps) {
   const { sidePadding, contentWidth, facade } = useLayout();
   const top = facade.topBarY + facade.buttonSize + GAP;
   const displayHeight = clampNumber((facade.height - top) * 0.28, 68, 110);
@@ -121,8 +127,8 @@ function StackedArrangement({ buttons }: ArrangementProps) {
           />
         </View>
         <View className="flex-row items-center" style={{ gap: GAP }}>
-          <View className="flex-1 items-center">
-            <GoalChips size={40} isOnBubble={false} />
+          <View className={transport ? 'flex-1' : 'flex-1 items-center'}>
+            {transport || <GoalChips size={40} isOnBubble={false} />}
           </View>
           <GuideDisplay width={Math.max(172, contentWidth * 0.4)} height={displayHeight} hasRoseWindow />
         </View>
@@ -140,10 +146,16 @@ function StackedArrangement({ buttons }: ArrangementProps) {
 /** Takes the place of the organ's facade, so the bubble never covers a key or a control. */
 export function GuideFacade({ onOpenSettings }: { onOpenSettings(): void }) {
   const { isShort, panel } = useLayout();
+  const showsTransport = useGuideStore((state) => getGuideStep(state.stepIndex).transport !== undefined);
   const Arrangement = isShort
     ? ShortArrangement
     : panel.variant === 'wide'
       ? WideArrangement
       : StackedArrangement;
-  return <Arrangement buttons={<GuideButtons onOpenSettings={onOpenSettings} />} />;
+  return (
+    <Arrangement
+      buttons={<GuideButtons onOpenSettings={onOpenSettings} />}
+      transport={showsTransport && <TransportControls canUnload={false} />}
+    />
+  );
 }

@@ -1,5 +1,6 @@
 import type { KeyboardEvent } from '../keyboard/keyboardEvent';
 import type { StopId } from '../music/stopIds';
+import type { TransportEvent } from '../recording/transportEvent';
 import type { Settings } from '../settings/settings';
 import type { Phrase } from './phrase';
 
@@ -11,7 +12,10 @@ export type Goal =
   | { type: 'stop'; stopId: StopId }
   | { type: 'octave'; direction: 1 | -1 }
   | { type: 'chord'; keyIndices: readonly number[] }
-  | { type: 'melody'; keyIndices: readonly number[] };
+  | { type: 'melody'; keyIndices: readonly number[] }
+  | { type: 'metronome'; beatCount: number }
+  | { type: 'record' }
+  | { type: 'listen'; durationMs: number };
 
 /** In every text of a step, a note in braces, such as "{C}", is shown in the player's note naming. */
 export interface GuideStep {
@@ -26,10 +30,18 @@ export interface GuideStep {
   fanfare?: Phrase;
   /** Applied when the step begins. */
   initialSettings?: Partial<Settings>;
+  startsWithMetronomeOff?: boolean;
+  /**
+   * Shows the record button, with nothing loaded or with the recording made in the guide. A step that needs
+   * that recording is passed over when there is none.
+   */
+  transport?: 'empty' | 'guideRecording';
 }
 
 export type GuideInput =
   | KeyboardEvent
+  | TransportEvent
+  | { type: 'metronomeClicked' | 'metronomeStopped' }
   | { type: 'stopChanged'; stopId: StopId }
   | { type: 'octaveChanged'; octaveDelta: number }
   | { type: 'timeElapsed' };
@@ -57,7 +69,8 @@ export interface StepProgress {
   phaseDeadlineMs: number | null;
 }
 
-export type GuideControl = 'stopKnob' | 'octaveUp' | 'octaveDown' | 'display';
+export type GuideControl =
+  'stopKnob' | 'octaveUp' | 'octaveDown' | 'display' | 'metronome' | 'record' | 'play';
 
 export type PawGesture =
   | { motion: 'tap'; keyIndices: readonly number[] }

@@ -17,6 +17,8 @@ export const settingsSchema = v.object({
   guideCompleted: v.fallback(v.boolean(), false),
   /** Zero-based. */
   guideStep: v.fallback(createIntegerSchema(0), 0),
+  /** The recording made in the guide, which its later steps play. */
+  guideRecordingId: v.fallback(v.nullable(v.string()), null),
   recordingCounter: v.fallback(createIntegerSchema(0), 0),
 });
 

@@ -10,7 +10,7 @@ export const START_DELAY_SECONDS = 0.03;
 export type SchedulerTask = (now: number, horizon: number) => void;
 
 export interface LookaheadScheduler {
-  /** Runs `task` now and on every tick. */
+  /** Runs `task` now and on every tick. Adding it again only runs it now. */
   addTask(task: SchedulerTask): void;
   removeTask(task: SchedulerTask): void;
 }

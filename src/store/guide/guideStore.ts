@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getGoalRule } from '../../domain/guide/goals/getGoalRule';
 import { getGuideStep, GUIDE_STEPS } from '../../domain/guide/guideSteps';
 import type { Cue, GuideInput, StepProgress } from '../../domain/guide/guideTypes';
 import {
@@ -11,6 +10,7 @@ import {
 import type { GuideDependencies } from './GuideDependencies';
 import { subscribeToGuideInputs } from './guideInputs';
 import { createPhrasePlayer } from './phrasePlayer';
+import { isStepAvailable, prepareStep } from './stepPreparation';
 
 export interface GuideState {
   /** `paused` is open behind another screen. */
@@ -35,7 +35,7 @@ export interface GuideState {
 export type GuideStore = StoreApi<GuideState>;
 
 export function createGuideStore(dependencies: GuideDependencies): GuideStore {
-  const { settings, keyboard } = dependencies;
+  const { settings, keyboard, metronome, transport } = dependencies;
   const { updateSettings } = settings.getState();
   const phrasePlayer = createPhrasePlayer(dependencies);
   let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
@@ -60,6 +60,8 @@ export function createGuideStore(dependencies: GuideDependencies): GuideStore {
       const step = getGuideStep(stepIndex);
       const progress = reduceStepProgress(step, previousProgress, { ...input, timeMs: performance.now() });
       publishProgress(stepIndex, progress);
+      if (input.type === 'recordingFinished' && input.recordingId)
+        updateSettings({ guideRecordingId: input.recordingId });
       if (step.fanfare && previousProgress.phase === 'trying' && progress.phase === 'cheering') {
         void phrasePlayer.playPhrase(step.fanfare);
       }
@@ -67,17 +69,23 @@ export function createGuideStore(dependencies: GuideDependencies): GuideStore {
     }
 
     function endStep() {
-      clearTimeout(deadlineTimer);
+      // Still subscribed, so a recording that this saves becomes the guide's recording.
+      transport.getState().stopTransport();
       unsubscribeFromInputs?.();
+      clearTimeout(deadlineTimer);
       phrasePlayer.stopPhrase();
     }
 
     /** Subscribes to the inputs last, so the step's own preparation does not count as input. */
-    function beginStep(stepIndex: number) {
+    function beginStep(stepIndex: number): void {
       endStep();
       const step = getGuideStep(stepIndex);
-      const requiredSettings = getGoalRule(step.goal).getRequiredSettings?.(settings.getState().settings);
-      updateSettings({ guideStep: stepIndex, ...requiredSettings, ...step.initialSettings });
+      if (!isStepAvailable(dependencies, step)) return beginStep(stepIndex + 1);
+      // A new run of the guide leaves the recording of an earlier run alone.
+      updateSettings({ guideStep: stepIndex, ...(step.transport === 'empty' && { guideRecordingId: null }) });
+      void prepareStep(dependencies, step).then(() => {
+        if (get().stepIndex === stepIndex && !isStepAvailable(dependencies, step)) get().goToNextStep();
+      });
       publishProgress(stepIndex, createStepProgress(performance.now(), get().progress.acceptsBrokenChords));
       unsubscribeFromInputs = subscribeToGuideInputs(dependencies, handleInput);
     }
@@ -103,6 +111,9 @@ export function createGuideStore(dependencies: GuideDependencies): GuideStore {
       closeGuide() {
         if (get().status === 'closed') return;
         endStep();
+        metronome.getState().stopMetronome();
+        const { loadedRecording, unloadRecording } = transport.getState();
+        if (loadedRecording?.id === settings.getState().settings.guideRecordingId) unloadRecording();
         updateSettings({ octaveOffset: octaveOffsetBeforeGuide });
         set({ status: 'closed', cue: {} });
       },

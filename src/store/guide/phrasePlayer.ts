@@ -4,12 +4,14 @@ import { START_DELAY_SECONDS } from '../../services/scheduling/lookaheadSchedule
 import type { GuideDependencies } from './GuideDependencies';
 
 /** Plays Pip's phrases through the sequencer, so they never reach the goal as keyboard events. */
-export function createPhrasePlayer({ engine, settings, audio, sequencer }: GuideDependencies) {
+export function createPhrasePlayer({ engine, settings, audio, sequencer, transport }: GuideDependencies) {
   let requestCount = 0;
   return {
     async playPhrase(phrase: Phrase) {
       const requestId = ++requestCount;
       if (!(await audio.getState().startAudio()) || requestId !== requestCount) return;
+      // The sequencer plays one sequence at a time, and the player's own music comes first.
+      if (transport.getState().recState !== 'idle') return;
       sequencer.getState().playSequence({
         tracks: [createPhraseEvents(phrase, settings.getState().settings, DEMONSTRATION_LAYER)],
         originTime: engine.now() + START_DELAY_SECONDS,

@@ -15,7 +15,7 @@ const CORNER_RADIUS = 18;
 function HeldNotes({ width, height, roseSize }: { width: number; height: number; roseSize: number }) {
   const analysis = useAnalysis(useKeyboardStore((state) => state.heldNotes));
   useAnnouncement(analysis.label);
-  const layoutBesideRose = layOutAnalysis(analysis, width - roseSize, height);
+  const layoutBesideRose = layOutAnalysis(analysis, width - (roseSize && roseSize + TEXT_PADDING), height);
   const layout = layoutBesideRose.isOverflowing ? layOutAnalysis(analysis, width, height) : layoutBesideRose;
   return (
     <>

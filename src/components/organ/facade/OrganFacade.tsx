@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { clampNumber } from '../../../domain/math';
 import { useLayout } from '../../../hooks/useLayout';
+import { useTransportStore } from '../../../hooks/useStores';
 import type { Layout } from '../../../theme/layout';
 import { ChordDisplay } from './ChordDisplay';
 import { PipeDisplay } from './PipeDisplay';
@@ -9,10 +10,16 @@ import { PitchClassIndicator } from './PitchClassIndicator';
 const DISPLAY_MARGIN = 14;
 
 function getDisplayWidth({ isShort, contentWidth }: Layout): number {
-  return isShort ? clampNumber(contentWidth - 450, 224, 320) : clampNumber(contentWidth * 0.31, 230, 400);
+  return isShort ? clampNumber(contentWidth - 450, 232, 320) : clampNumber(contentWidth * 0.31, 230, 400);
+}
+
+/** The width that the top bar has to the left of the display. */
+export function getTopBarRoom(layout: Layout): number {
+  return layout.isShort ? (layout.contentWidth - getDisplayWidth(layout)) / 2 + 4 : layout.contentWidth;
 }
 
 export function OrganFacade() {
+  const isLoaded = useTransportStore((state) => state.loadedRecording !== null);
   const layout = useLayout();
   const { isShort, isNarrow, contentWidth, facade, insets } = layout;
   const displayWidth = getDisplayWidth(layout);
@@ -33,7 +40,8 @@ export function OrganFacade() {
   }
 
   const displayHeight = clampNumber(availableHeight * 0.26, 84, 116);
-  const topClearance = contentWidth < 1000 && !isNarrow ? facade.buttonSize + 16 : 26;
+  // The loaded recording's chip reaches the middle of all but the widest windows.
+  const topClearance = isLoaded && contentWidth < 1100 ? facade.buttonSize + 16 : 26;
   const roseSize = Math.min(
     availableHeight - displayHeight - DISPLAY_MARGIN - topClearance - 6,
     displayWidth * 0.85,

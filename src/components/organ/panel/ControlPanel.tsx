@@ -6,6 +6,7 @@ import { useAudioStore } from '../../../hooks/useStores';
 import { colors } from '../../../theme/tokens';
 import { Caption } from '../../common/AppText';
 import type { GradientStop } from '../../common/GradientFill';
+import { MetronomeControl } from '../../metronome/MetronomeControl';
 import { WoodSurface } from '../WoodSurface';
 import { AudioBanner } from './AudioBanner';
 import { OctaveSwitch } from './OctaveSwitch';
@@ -31,7 +32,7 @@ function CaptionedControl({ caption, children }: { caption: string; children: Re
   );
 }
 
-export function ControlPanel() {
+export function ControlPanel({ onOpenMetronome }: { onOpenMetronome(): void }) {
   const { panel, sidePadding, contentWidth } = useLayout();
   const hasAudioFailed = useAudioStore((state) => state.status === 'failed');
   const isLarge = panel.variant === 'wide';
@@ -43,9 +44,18 @@ export function ControlPanel() {
     </View>
   );
   const octaveSwitch = <OctaveSwitch isLarge={isLarge} />;
+  const metronomeControl = <MetronomeControl isLarge={isLarge} onOpenSheet={onOpenMetronome} />;
   // The banner takes the volume's slot, so it covers neither a key nor the display.
   const volumeControl = (
-    <View style={{ width: isLarge ? 184 : clampNumber(contentWidth * 0.2, 124, 170) }}>
+    <View
+      style={{
+        width: isLarge
+          ? 184
+          : hasAudioFailed || panel.variant === 'stacked'
+            ? 126
+            : clampNumber(contentWidth - 542, 84, 170),
+      }}
+    >
       {hasAudioFailed ? <AudioBanner isLarge={isLarge} /> : <VolumeSlider />}
     </View>
   );
@@ -55,10 +65,11 @@ export function ControlPanel() {
       <WoodSurface shading={SHADING} />
       <View className="flex-1 justify-center" style={{ paddingHorizontal: sidePadding }}>
         {panel.variant === 'wide' && (
-          <View className="flex-row items-center gap-7">
+          <View className="flex-row items-center gap-5">
             {stopControls}
             <CaptionedControl caption="Octave">{octaveSwitch}</CaptionedControl>
             <CaptionedControl caption="Volume">{volumeControl}</CaptionedControl>
+            <CaptionedControl caption="Metronome">{metronomeControl}</CaptionedControl>
           </View>
         )}
         {panel.variant === 'compact' && (
@@ -66,6 +77,7 @@ export function ControlPanel() {
             {stopControls}
             {octaveSwitch}
             {volumeControl}
+            {metronomeControl}
           </View>
         )}
         {panel.variant === 'stacked' && (
@@ -74,7 +86,10 @@ export function ControlPanel() {
               {stopControls}
               {volumeControl}
             </View>
-            <View className="flex-row justify-between px-1">{octaveSwitch}</View>
+            <View className="flex-row justify-between px-1">
+              {octaveSwitch}
+              {metronomeControl}
+            </View>
           </View>
         )}
       </View>

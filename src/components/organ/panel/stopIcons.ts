@@ -10,6 +10,6 @@ export const STOP_ICONS: Record<StopId, IconName> = {
   mixture3: 'shimmer',
   subBass16: 'elephant',
   trumpet8: 'trumpet',
-  trombone16: 'ferry',
-  crumhorn8: 'duck',
+  trombone16: 'weather-lightning',
+  crumhorn8: 'bee',
 };

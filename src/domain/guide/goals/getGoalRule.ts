@@ -8,6 +8,7 @@ import {
   createMelodyRule,
   createSlideRule,
 } from './keyGoals';
+import { createListenRule, createMetronomeRule, createRecordRule } from './songGoals';
 
 export function getGoalRule(goal: Goal): GoalRule {
   switch (goal.type) {
@@ -27,5 +28,11 @@ export function getGoalRule(goal: Goal): GoalRule {
       return createChordRule(goal.keyIndices);
     case 'melody':
       return createMelodyRule(goal.keyIndices);
+    case 'metronome':
+      return createMetronomeRule(goal.beatCount);
+    case 'record':
+      return createRecordRule();
+    case 'listen':
+      return createListenRule(goal.durationMs);
   }
 }

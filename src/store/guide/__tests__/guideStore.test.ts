@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { launchGuide, STEP_ACTIONS } from '../../../../test/setup/guideActions';
-import { advanceTime } from '../../../../test/setup/launchStores';
+import { advanceTime, relaunchStores } from '../../../../test/setup/launchStores';
 import { GUIDE_STEPS } from '../../../domain/guide/guideSteps';
 import { STOP_IDS } from '../../../domain/music/stopIds';
 import { DEMONSTRATION_LAYER } from '../../../services/audio/AudioEngine';
@@ -56,6 +56,49 @@ it('opens the first step for a stored step that does not exist', async () => {
   expect((await launchGuide(99)).getStepNumber()).toBe(1);
 });
 
+describe('the song steps', () => {
+  it('passes over listening and overdubbing when there is no recording', async () => {
+    const app = await launchGuide(13);
+    app.getGuide().goToNextStep();
+    expect(app.getStepNumber()).toBe(16);
+  });
+
+  it('keeps a recording that Next interrupts for the following step', async () => {
+    const app = await launchGuide(13);
+    await app.getTransport().toggleRecording();
+    await app.playKey(0);
+    app.getGuide().goToNextStep();
+    await advanceTime(0);
+    expect([app.getStepNumber(), app.getTransport().loadedRecording.name]).toEqual([14, 'Recording 1']);
+  });
+
+  it('loads the recording again after a restart', async () => {
+    const app = await relaunchStores(await launchGuide(14));
+    app.stores.guide.getState().openGuide();
+    await advanceTime(0);
+    expect(app.getTransport().loadedRecording.name).toBe('Recording 1');
+  });
+
+  it('passes over a step whose recording cannot be read', async () => {
+    const app = await launchGuide(14);
+    app.storage.values.delete(`layer:${app.getRecordings()[0].id}:0:b`);
+    app.storage.values.delete(`layer:${app.getRecordings()[0].id}:0:a`);
+    app.getGuide().goToNextStep();
+    await advanceTime(0);
+    expect(app.getStepNumber()).toBe(16);
+  });
+
+  it('stops the metronome and unloads the recording on leaving', async () => {
+    const app = await launchGuide(15);
+    await app.stores.metronome.getState().toggleMetronome();
+    app.getGuide().skipGuide();
+    expect([app.stores.metronome.getState().isRunning, app.getTransport().loadedRecording]).toEqual([
+      false,
+      null,
+    ]);
+  });
+});
+
 describe('random input', () => {
   const ACTIONS = {
     press: (app, value) => app.pressKey(value % 25, value % 4),
@@ -63,6 +106,8 @@ describe('random input', () => {
     cancel: (app) => app.stores.keyboard.getState().cancelTouches(),
     wait: (_app, value) => advanceTime(value * 10),
     turnKnob: (app, value) => app.stores.settings.getState().updateSettings({ stopId: STOP_IDS[value % 9] }),
+    record: (app) => app.getTransport().toggleRecording(),
+    toggleMetronome: (app) => app.stores.metronome.getState().toggleMetronome(),
     next: (app) => app.getGuide().goToNextStep(),
     restart: (app) => app.getGuide().restartGuide(),
     demonstrate: (app) => app.getGuide().playDemonstration(),
