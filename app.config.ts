@@ -14,6 +14,7 @@ export default {
   platforms: ['ios', 'android'],
   orientation: 'landscape',
   userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,

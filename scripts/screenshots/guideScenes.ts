@@ -52,7 +52,7 @@ export const GUIDE_SCENES: Scene[] = [
     name: 'guide-grown-up-tip',
     settings: { guideStep: 8 },
     async prepare(app) {
-      for (let tryIndex = 0; tryIndex < 2; tryIndex++) {
+      for (let attemptIndex = 0; attemptIndex < 2; attemptIndex++) {
         await app.holdKeys(12, 16, 20);
         await app.cancelTouches();
       }

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Reads each new `message` aloud on iOS, which ignores the `aria-live` that serves Android. */
-export function useAnnouncement(message: string): void {
+/** Reads each new `message` aloud. Android reads an `aria-live` view by itself, and iOS does not. */
+export function useAnnouncement(message: string, isInLiveRegion = true): void {
   useEffect(() => {
-    if (Platform.OS === 'ios' && message !== '') AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message !== '' && (Platform.OS === 'ios' || !isInLiveRegion))
+      AccessibilityInfo.announceForAccessibility(message);
+  }, [message, isInLiveRegion]);
 }

@@ -38,7 +38,7 @@ export const useLibraryStore = createStoreHook((stores) => stores.library);
 export const useLifecycleStore = createStoreHook((stores) => stores.lifecycle);
 export const useMetronomeStore = createStoreHook((stores) => stores.metronome);
 export const useTransportStore = createStoreHook((stores) => stores.transport);
-export const useSettingsStore = createStoreHook((stores) => stores.settings);
+const useSettingsStore = createStoreHook((stores) => stores.settings);
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
   return useSettingsStore((state) => state.settings[name]);

@@ -24,7 +24,7 @@ export function AppNavigator() {
     settings.getState().settings.guideCompleted ? 'Organ' : 'Guide',
   );
   const handleError = () => {
-    lifecycle.getState().silenceOrgan();
+    lifecycle.getState().suspendSession();
     guide.getState().closeGuide();
     setInitialRoute('Organ');
   };

@@ -1,8 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+type InstrumentParameters = { isOpenedByTap: boolean } | undefined;
+
 export type RouteParameters = {
-  Organ: undefined;
-  Guide: undefined;
+  Organ: InstrumentParameters;
+  Guide: InstrumentParameters;
   Recordings: undefined;
   Settings: undefined;
 };

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { MouseButton } from '../components/mouse/MouseButton';
-import { getTopBarRoom, OrganFacade } from '../components/organ/facade/OrganFacade';
+import { getTopBarAvailableWidth, OrganFacade } from '../components/organ/facade/OrganFacade';
 import { Instrument } from '../components/organ/Instrument';
 import { TopBar } from '../components/organ/TopBar';
 import { RecordingsButton } from '../components/recordings/RecordingsButton';
@@ -10,7 +10,7 @@ import { useLayout } from '../hooks/useLayout';
 import { useStores } from '../hooks/useStores';
 import type { ScreenProps } from '../navigation/routes';
 
-export function OrganScreen({ navigation }: ScreenProps<'Organ'>) {
+export function OrganScreen({ navigation, route }: ScreenProps<'Organ'>) {
   const layout = useLayout();
   const { transport } = useStores();
   useBackPress(() => {
@@ -18,14 +18,18 @@ export function OrganScreen({ navigation }: ScreenProps<'Organ'>) {
     return false;
   });
   // The guide replaces this screen, so that only one keyboard is ever mounted.
-  const openGuide = () => navigation.reset({ routes: [{ name: 'Guide' }] });
+  const openGuide = () => navigation.reset({ routes: [{ name: 'Guide', params: { isOpenedByTap: true } }] });
   return (
     <Instrument>
       <TopBar>
-        <TransportControls canUnload style={{ maxWidth: getTopBarRoom(layout) }} />
+        <TransportControls canRecord canUnload maxWidth={getTopBarAvailableWidth(layout)} />
         <View className="flex-1" />
         <RecordingsButton onPress={() => navigation.navigate('Recordings')} />
-        <MouseButton size={layout.facade.buttonSize} onPress={openGuide} />
+        <MouseButton
+          size={layout.facade.buttonSize}
+          isOpenedByTap={route.params?.isOpenedByTap ?? false}
+          onPress={openGuide}
+        />
       </TopBar>
       <OrganFacade />
     </Instrument>

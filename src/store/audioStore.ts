@@ -4,6 +4,8 @@ import type { SettingsStore } from './settingsStore';
 
 export interface AudioState {
   status: 'suspended' | 'starting' | 'running' | 'failed';
+  /** Stays set during a retry, until the sound runs. */
+  hasFailed: boolean;
   /** Resolves to whether the audio clock runs. Never rejects. */
   startAudio(): Promise<boolean>;
   suspendAudio(): void;
@@ -16,6 +18,7 @@ export function createAudioStore(engine: AudioEngine, settingsStore: SettingsSto
 
   const store = createStore<AudioState>((set) => ({
     status: 'suspended',
+    hasFailed: false,
 
     startAudio() {
       if (currentStart) return currentStart;
@@ -24,7 +27,7 @@ export function createAudioStore(engine: AudioEngine, settingsStore: SettingsSto
         if (currentStart !== start) return false;
         if (isRunning) engine.setStop(settingsStore.getState().settings.stopId);
         else currentStart = undefined;
-        set({ status: isRunning ? 'running' : 'failed' });
+        set({ status: isRunning ? 'running' : 'failed', hasFailed: !isRunning });
         return isRunning;
       };
       engine.setVolume(settingsStore.getState().settings.volume);
@@ -50,4 +53,19 @@ export function createAudioStore(engine: AudioEngine, settingsStore: SettingsSto
   });
 
   return store;
+}
+
+/** Lets an action wait for the audio clock. Each wait supersedes the earlier ones, and so does `cancelWait`. */
+export function createAudioWaiter(audio: AudioStore) {
+  let waitCount = 0;
+  return {
+    /** Resolves to whether the action should go ahead. */
+    async waitForAudio(): Promise<boolean> {
+      const waitId = ++waitCount;
+      return (await audio.getState().startAudio()) && waitId === waitCount;
+    },
+    cancelWait(): void {
+      waitCount += 1;
+    },
+  };
 }

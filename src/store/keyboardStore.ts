@@ -11,7 +11,7 @@ import type { SettingsStore } from './settingsStore';
 const TAP_DURATION_MS = 1600;
 
 /** A pointer arrives on a key, or on none (null) when it lifts or leaves the keyboard. */
-export interface PointerMove {
+interface PointerMove {
   pointerId: number;
   keyIndex: number | null;
 }

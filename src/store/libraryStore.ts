@@ -60,7 +60,7 @@ export function createLibraryStore(storage: Storage, notify: Notify): LibrarySto
       }
       try {
         await repository.editEntry(id, (entry) => ({ ...edit(entry), updatedAt }));
-        publishRecording(id, undefined);
+        set({ recordings: listRecordings() });
       } catch {
         notify(failureNotice);
       }
@@ -104,8 +104,8 @@ export function createLibraryStore(storage: Storage, notify: Notify): LibrarySto
         if (unstoredRecordings.get(id) !== recording) return isStored;
         if (isStored) unstoredRecordings.delete(id);
         publishRecording(id, isStored ? undefined : 'unsaved');
-        // The save has read a list that could not be read before.
-        if (isStored && get().status !== 'loaded') await get().loadLibrary();
+        // The save may have read a list that could not be read before.
+        if (get().status !== 'loaded') await get().loadLibrary();
         return isStored;
       },
 

@@ -22,7 +22,7 @@ export interface LifecycleState {
   /** Stops what the next screen has no control for, and saves a recording in progress. */
   blurInstrument(): void;
   /** Ends everything that sounds and saves what is unsaved. Nothing resumes unasked. */
-  silenceOrgan(): void;
+  suspendSession(): void;
   subscribeToBackPress: Device['subscribeToBackPress'];
 }
 
@@ -46,7 +46,7 @@ export function createLifecycleStore(
       set({ isInForeground: status !== 'background' });
       if (status === 'active') void audio.getState().startAudio();
       else if (status === 'inactive') keyboard.getState().releaseAllKeys();
-      else get().silenceOrgan();
+      else get().suspendSession();
     }
 
     return {
@@ -56,14 +56,14 @@ export function createLifecycleStore(
 
       launchApp() {
         const unsubscribeFromStatus = device.subscribeToAppStatus(handleAppStatus);
-        const unsubscribeFromInterruptions = audioEngine.subscribeToInterruptions(get().silenceOrgan);
+        const unsubscribeFromInterruptions = audioEngine.subscribeToInterruptions(get().suspendSession);
         void get().loadSettings();
         void library.getState().loadLibrary();
         void audio.getState().startAudio();
         return () => {
           unsubscribeFromStatus();
           unsubscribeFromInterruptions();
-          get().silenceOrgan();
+          get().suspendSession();
         };
       },
 
@@ -83,7 +83,7 @@ export function createLifecycleStore(
         set({ isInstrumentFocused: false });
       },
 
-      silenceOrgan() {
+      suspendSession() {
         keyboard.getState().releaseAllKeys();
         transport.getState().pauseTransport();
         metronome.getState().stopMetronome();

@@ -7,7 +7,7 @@ import {
   type LookaheadScheduler,
   type SchedulerTask,
 } from '../services/scheduling/lookaheadScheduler';
-import type { AudioStore } from './audioStore';
+import { createAudioWaiter, type AudioStore } from './audioStore';
 import type { SettingsStore } from './settingsStore';
 
 export interface MetronomeState {
@@ -36,7 +36,7 @@ export function createMetronomeStore({ engine, scheduler, settings, audio }: Dep
   let queuedClicks: Click[] = [];
   let previousClick: Click | undefined;
   let tapTimesMs: number[] = [];
-  let requestCount = 0;
+  const { waitForAudio, cancelWait } = createAudioWaiter(audio);
 
   const scheduleClicks: SchedulerTask = (now, horizon) => {
     const result = takeClicks(nextClick, settings.getState().settings, horizon);
@@ -57,14 +57,13 @@ export function createMetronomeStore({ engine, scheduler, settings, audio }: Dep
 
     async toggleMetronome() {
       if (get().isRunning) return get().stopMetronome();
-      const requestId = ++requestCount;
-      if (!(await audio.getState().startAudio()) || requestId !== requestCount) return;
+      if (!(await waitForAudio())) return;
       set({ isRunning: true });
       get().restartBar(engine.now() + START_DELAY_SECONDS);
     },
 
     stopMetronome() {
-      requestCount += 1;
+      cancelWait();
       if (!get().isRunning) return;
       scheduler.removeTask(scheduleClicks);
       engine.cancelClicks();
@@ -88,10 +87,10 @@ export function createMetronomeStore({ engine, scheduler, settings, audio }: Dep
   }));
 
   // Queued clicks stand and only the next one moves, so a change neither doubles nor drops a click.
-  settings.subscribe(({ settings: meter }, { settings: previousMeter }) => {
-    const hasChanged = meter.bpm !== previousMeter.bpm || meter.beatsPerBar !== previousMeter.beatsPerBar;
+  settings.subscribe(({ settings: { bpm, beatsPerBar } }, { settings: previous }) => {
+    const hasChanged = bpm !== previous.bpm || beatsPerBar !== previous.beatsPerBar;
     if (!hasChanged || !previousClick || !store.getState().isRunning) return;
-    const { time, beatIndex } = getNextClick(previousClick, meter);
+    const { time, beatIndex } = getNextClick(previousClick, { bpm, beatsPerBar });
     nextClick = { time: Math.max(time, engine.now() + START_DELAY_SECONDS), beatIndex };
     scheduler.addTask(scheduleClicks);
   });

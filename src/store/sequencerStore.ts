@@ -5,7 +5,7 @@ import type { NoteEvent } from '../domain/recording/noteEvent';
 import type { AudioEngine } from '../services/audio/AudioEngine';
 import type { LookaheadScheduler, SchedulerTask } from '../services/scheduling/lookaheadScheduler';
 
-export interface Sequence {
+interface Sequence {
   /** One time-ordered list per layer. */
   tracks: readonly (readonly NoteEvent[])[];
   /** The audio-clock time, in seconds, of the sequence's position 0. */

@@ -12,6 +12,8 @@ export interface Layout {
   isNarrow: boolean;
   /** A phone in landscape. */
   isShort: boolean;
+  /** A tablet in landscape. */
+  isWide: boolean;
   /** The horizontal padding of the facade and the panel, safe area included. */
   sidePadding: number;
   contentWidth: number;
@@ -28,10 +30,10 @@ const PANEL_HEIGHTS: Record<PanelVariant, number> = { wide: 128, compact: 70, st
 export function calculateLayout(width: number, height: number, insets: EdgeInsets): Layout {
   const isNarrow = width < NARROW_WIDTH;
   const isShort = height < SHORT_HEIGHT;
-  const isSpacious = !isShort && width >= 940;
-  const sidePadding = Math.max(insets.left, insets.right) + (isSpacious ? 24 : 8);
+  const isWide = !isShort && width >= 940;
+  const sidePadding = Math.max(insets.left, insets.right) + (isWide ? 24 : 8);
   const contentWidth = width - 2 * sidePadding;
-  const variant = isSpacious ? 'wide' : contentWidth >= 600 ? 'compact' : 'stacked';
+  const variant = isWide ? 'wide' : contentWidth >= 600 ? 'compact' : 'stacked';
 
   const flexibleHeight = height - insets.top - insets.bottom - PANEL_HEIGHTS[variant];
   const keyboardHeight = Math.round(
@@ -48,12 +50,13 @@ export function calculateLayout(width: number, height: number, insets: EdgeInset
     insets,
     isNarrow,
     isShort,
+    isWide,
     sidePadding,
     contentWidth,
     facade: {
       height: insets.top + flexibleHeight - keyboardHeight,
-      topBarY: insets.top + (isSpacious ? 18 : isShort ? 6 : 10),
-      buttonSize: isSpacious ? 48 : 44,
+      topBarY: insets.top + (isWide ? 18 : isShort ? 6 : 10),
+      buttonSize: isWide ? 48 : 44,
     },
     panel: { height: PANEL_HEIGHTS[variant], variant },
     keyboard: {

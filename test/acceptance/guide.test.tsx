@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { createFakeServices, createStorageWithSettings } from '../fakes/fakeServices';
-import { holdKeys, pressButton, renderApp, restartApp } from '../setup/renderApp';
+import { advanceTime, holdKeys, pressButton, renderApp, restartApp } from '../setup/renderApp';
 
 const renderGuideAt = (guideStep) =>
   renderApp(createFakeServices(createStorageWithSettings({ guideCompleted: false, guideStep })));
@@ -90,6 +90,24 @@ describe('Settings', () => {
   it('returns to the first step on Reset', async () => {
     await renderSettings();
     await pressButton('guide-reset');
+    expectStep(1);
+  });
+});
+
+describe('a double tap', () => {
+  it('starts the metronome in the guide and leaves it running', async () => {
+    await renderGuideAt(11);
+    await pressButton('metronome-toggle');
+    await advanceTime(150);
+    await pressButton('metronome-toggle');
+    expect(screen.getByTestId('metronome-toggle')).toBeChecked();
+  });
+
+  it('on the mouse button opens the guide without skipping it', async () => {
+    await renderApp();
+    await pressButton('guide-button');
+    await advanceTime(150);
+    await pressButton('guide-skip');
     expectStep(1);
   });
 });

@@ -97,7 +97,9 @@ export class AppDriver {
   async tap(target: string | Locator): Promise<void> {
     const fingerId = 99;
     const locator = typeof target === 'string' ? this.get(target) : target;
-    await (await locator.elementHandle())?.waitForElementState('stable');
+    const element = await locator.elementHandle();
+    await element?.waitForElementState('stable');
+    await element?.waitForElementState('enabled');
     await this.placeFingers([[fingerId, await this.getPoint(locator)]]);
     await this.liftFingers(fingerId);
   }

@@ -32,7 +32,7 @@ interface OverlayProps {
 
 /** A modal layer in the view tree. React Native's `Modal` is a separate window that defaults to portrait. */
 export function Overlay({ label, onDismiss, backdropOpacity = 0.66, style, children }: OverlayProps) {
-  useAnnouncement(label);
+  useAnnouncement(label, false);
   useBackPress(() => {
     onDismiss();
     return true;
@@ -41,6 +41,7 @@ export function Overlay({ label, onDismiss, backdropOpacity = 0.66, style, child
     <Animated.View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={label}
       onAccessibilityEscape={onDismiss}
       style={[StyleSheet.absoluteFill, style, useKeyframes(FADE_IN, 140, 1)]}

@@ -47,11 +47,11 @@ interface PageLayoutProps {
 
 export function PageLayout({ eyebrow, title, onBack, action, children }: PageLayoutProps) {
   const { isShort, isNarrow, facade } = useLayout();
-  const isSpacious = !isShort && !isNarrow;
+  const isLarge = !isShort && !isNarrow;
   return (
     <PageBackground>
       <View
-        className={`flex-row items-center gap-4 border-b border-cardBorder ${isSpacious ? 'pb-6 pt-10' : 'py-2.5'}`}
+        className={`flex-row items-center gap-4 border-b border-cardBorder ${isLarge ? 'pb-6 pt-10' : 'py-2.5'}`}
       >
         <PillButton
           testID="back-button"
@@ -65,7 +65,7 @@ export function PageLayout({ eyebrow, title, onBack, action, children }: PageLay
           <Caption color={colors.accent} numberOfLines={1}>
             {eyebrow}
           </Caption>
-          <AppText role="heading" size={isSpacious ? 30 : 22} weight="bold" numberOfLines={1}>
+          <AppText role="heading" size={isLarge ? 30 : 22} weight="bold" numberOfLines={1}>
             {title}
           </AppText>
         </View>

@@ -1,13 +1,15 @@
 import Slider from '@react-native-community/slider';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clampNumber } from '../../domain/math';
 import { colors, MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { createAdjustableProps, type AdjustableValue } from './accessibilityActions';
 
 /** Twice the 16 dp by which Android insets its track, so the drawn thumb follows the native one. */
-export const THUMB_WIDTH = 32;
+const THUMB_WIDTH = 32;
+/** Android's slider ignores its height and is about 18 dp high. It is transparent, so only its touch area grows. */
+const TOUCH_AREA_STYLE = Platform.select({ android: { transform: [{ scaleY: 2.5 }] } });
 
 interface TrackSliderProps {
   testID: string;
@@ -64,20 +66,23 @@ export function TrackSlider({
       </View>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <GestureDetector gesture={gesture}>
-          <Slider
-            testID={`${testID}-input`}
-            style={{ height: MIN_TOUCH_SIZE }}
-            value={value.now}
-            minimumValue={value.min}
-            maximumValue={value.max}
-            step={1}
-            tapToSeek
-            thumbSize={THUMB_WIDTH}
-            thumbTintColor="transparent"
-            minimumTrackTintColor="transparent"
-            maximumTrackTintColor="transparent"
-            onValueChange={onChange}
-          />
+          {/* The gesture needs a native view, and the slider's own root is flattened away. */}
+          <View collapsable={false} className="overflow-hidden">
+            <Slider
+              testID={`${testID}-input`}
+              style={[{ height: MIN_TOUCH_SIZE }, TOUCH_AREA_STYLE]}
+              value={value.now}
+              minimumValue={value.min}
+              maximumValue={value.max}
+              step={1}
+              tapToSeek
+              thumbSize={THUMB_WIDTH}
+              thumbTintColor="transparent"
+              minimumTrackTintColor="transparent"
+              maximumTrackTintColor="transparent"
+              onValueChange={onChange}
+            />
+          </View>
         </GestureDetector>
       </View>
     </View>

@@ -21,7 +21,7 @@ const METRICS = {
   smallCard: { padding: 12, maxFontSize: 22, captionHeight: 0, buttonSize: MIN_TOUCH_SIZE },
 };
 const STRIP_TEXT_LEFT = 38;
-const ROOMY_STRIP_WIDTH = 420;
+const NEXT_LABEL_MIN_WIDTH = 420;
 
 function useMessage(): string {
   const template = useGuideStore(({ stepIndex, progress }) =>
@@ -99,15 +99,15 @@ export function GuideBubble({
   );
 
   if (variant === 'strip') {
-    const isRoomy = width >= ROOMY_STRIP_WIDTH;
-    const textWidth = width - STRIP_TEXT_LEFT - (isRoomy ? 116 : 60);
+    const showsNextLabel = width >= NEXT_LABEL_MIN_WIDTH;
+    const textWidth = width - STRIP_TEXT_LEFT - (showsNextLabel ? 116 : 60);
     return (
       <SpeechBubble className="flex-row items-center pr-2" style={{ width, height }}>
         <TouchButton {...buttonProps} className="h-full flex-1 flex-row items-center gap-1.5 pl-2.5">
           {listenIcon}
           <MessageText message={message} width={textWidth} height={height - 6} maxFontSize={17} />
         </TouchButton>
-        <NextButton size={MIN_TOUCH_SIZE} isIconOnly={!isRoomy} />
+        <NextButton size={MIN_TOUCH_SIZE} isIconOnly={!showsNextLabel} />
       </SpeechBubble>
     );
   }

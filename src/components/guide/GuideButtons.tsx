@@ -1,8 +1,15 @@
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useLayout } from '../../hooks/useLayout';
 import { useStores } from '../../hooks/useStores';
 import { PillButton } from '../common/PillButton';
 
-export function GuideButtons({ onOpenSettings }: { onOpenSettings(): void }) {
+export function GuideButtons({
+  isOpenedByTap,
+  onOpenSettings,
+}: {
+  isOpenedByTap: boolean;
+  onOpenSettings(): void;
+}) {
   const { restartGuide, skipGuide } = useStores().guide.getState();
   const size = useLayout().facade.buttonSize;
   return (
@@ -23,7 +30,13 @@ export function GuideButtons({ onOpenSettings }: { onOpenSettings(): void }) {
         size={size}
         onPress={onOpenSettings}
       />
-      <PillButton testID="guide-skip" label="Skip" size={size} onPress={skipGuide} />
+      <PillButton
+        testID="guide-skip"
+        label="Skip"
+        size={size}
+        isDisabled={useDoubleTapGuard(isOpenedByTap)}
+        onPress={skipGuide}
+      />
     </>
   );
 }

@@ -13,7 +13,6 @@ import { TransportControls } from '../transport/TransportControls';
 import { ControlHighlight } from './ControlHighlight';
 import { GoalChips } from './GoalChips';
 import { GuideBubble } from './GuideBubble';
-import { GuideButtons } from './GuideButtons';
 import { GuideMouse } from './GuideMouse';
 import { GuideProgress } from './GuideProgress';
 
@@ -144,18 +143,13 @@ function StackedArrangement({ buttons, transport }: ArrangementProps) {
 }
 
 /** Takes the place of the organ's facade, so the bubble never covers a key or a control. */
-export function GuideFacade({ onOpenSettings }: { onOpenSettings(): void }) {
-  const { isShort, panel } = useLayout();
-  const showsTransport = useGuideStore((state) => getGuideStep(state.stepIndex).transport !== undefined);
-  const Arrangement = isShort
-    ? ShortArrangement
-    : panel.variant === 'wide'
-      ? WideArrangement
-      : StackedArrangement;
-  return (
-    <Arrangement
-      buttons={<GuideButtons onOpenSettings={onOpenSettings} />}
-      transport={showsTransport && <TransportControls canUnload={false} />}
-    />
+export function GuideFacade({ buttons }: { buttons: ReactNode }) {
+  const { isShort, isWide } = useLayout();
+  const step = useGuideStore((state) => getGuideStep(state.stepIndex));
+  const Arrangement = isShort ? ShortArrangement : isWide ? WideArrangement : StackedArrangement;
+  // An overdub hides the play button, so the step that asks for playback has no record button.
+  const transport = step.transport && (
+    <TransportControls canRecord={step.goal.type !== 'listen'} canUnload={false} />
   );
+  return <Arrangement buttons={buttons} transport={transport} />;
 }

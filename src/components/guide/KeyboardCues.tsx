@@ -11,6 +11,7 @@ import { getNoteName } from '../../domain/music/noteNames';
 import { useGuideStore, useSetting } from '../../hooks/useStores';
 import { applyOpacity, colors, getNoteColor } from '../../theme/tokens';
 import { getLabelDisc } from '../organ/keyboard/KeyLabel';
+import { ControlHighlight } from './ControlHighlight';
 import { GestureIndicator } from './GestureIndicator';
 import { HoldRing } from './HoldRing';
 import { PulsingOutline } from './PulsingOutline';
@@ -21,7 +22,7 @@ const PAW_SIZE = 50;
  * A child touches the paw itself, so on a white key it stays clear of the black keys. It goes above the
  * key's name where there is room, and over the name otherwise.
  */
-function placePaw(key: KeyRectangle): Point & { coversName: boolean } {
+function getPawPosition(key: KeyRectangle): Point & { coversName: boolean } {
   const x = key.x + key.width / 2;
   if (key.isBlack) return { x, y: key.y + key.height * 0.66, coversName: false };
   const { centerY, diameter } = getLabelDisc(key);
@@ -57,7 +58,7 @@ function KeyboardPaws({ paw, geometry }: { paw: PawGesture; geometry: KeyGeometr
   const keyIndices = paw.motion === 'slide' ? [paw.fromKeyIndex, paw.toKeyIndex] : paw.keyIndices;
   const placements = keyIndices
     .flatMap((keyIndex) => geometry.keys[keyIndex] ?? [])
-    .map((key) => ({ ...placePaw(key), keyIndex: key.keyIndex }));
+    .map((key) => ({ ...getPawPosition(key), keyIndex: key.keyIndex }));
   const [start, end] = placements;
   if (paw.motion === 'slide' && start && end) {
     return (
@@ -89,6 +90,7 @@ export function KeyboardCues({ geometry }: { geometry: KeyGeometry }) {
   const heldKey = holdTimer && geometry.keys[holdTimer.keyIndex];
   return (
     <View aria-hidden className="absolute inset-0 z-20" style={{ pointerEvents: 'none' }}>
+      <ControlHighlight control="keyboard" />
       {geometry.keys
         .filter(({ keyIndex }) => keyIndices.includes(keyIndex))
         .map((rectangle) => (

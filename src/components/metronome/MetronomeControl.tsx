@@ -1,4 +1,5 @@
 import { Text } from 'react-native';
+import { useGuidedToggle } from '../../hooks/useGuidedToggle';
 import { useMetronomeStore, useSetting } from '../../hooks/useStores';
 import { colors, fonts } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -12,7 +13,7 @@ import { BeatDots } from './BeatDots';
 export function MetronomeControl({ isLarge, onOpenSheet }: { isLarge: boolean; onOpenSheet(): void }) {
   const bpm = useSetting('bpm');
   const isRunning = useMetronomeStore((state) => state.isRunning);
-  const toggleMetronome = useMetronomeStore((state) => state.toggleMetronome);
+  const toggleMetronome = useGuidedToggle(useMetronomeStore((state) => state.toggleMetronome));
   return (
     <PanelRecess>
       <PanelButton

@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { MAX_BPM, MIN_BPM } from '../../domain/metronome/limits';
 import { getTempoName, parseBpm } from '../../domain/metronome/tempo';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCommitOnUnmount } from '../../hooks/useCommitOnUnmount';
 import { useSetting, useUpdateSettings } from '../../hooks/useStores';
 import { colors, fonts } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 
 const MAX_TEXT_LENGTH = 12;
+const REJECTION_MESSAGE = `Use a number, ${MIN_BPM}–${MAX_BPM}`;
 
 export function TempoField() {
   const bpm = useSetting('bpm');
@@ -28,6 +30,7 @@ export function TempoField() {
     setDraft(typedBpm === null ? { ...draft, isRejected: true } : null);
   }
   useCommitOnUnmount(commitDraft);
+  useAnnouncement(draft?.isRejected ? REJECTION_MESSAGE : '', false);
 
   return (
     <View className="flex-1 items-center gap-1">
@@ -59,12 +62,11 @@ export function TempoField() {
         />
       </View>
       <AppText
-        aria-live="polite"
         size={14}
         color={draft?.isRejected ? colors.dangerText : colors.secondary}
         style={{ textAlign: 'center' }}
       >
-        {draft?.isRejected ? `Use a number, ${MIN_BPM}–${MAX_BPM}` : `BPM · ${getTempoName(bpm)}`}
+        {draft?.isRejected ? REJECTION_MESSAGE : `BPM · ${getTempoName(bpm)}`}
       </AppText>
     </View>
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { analyzeNotes } from '../../domain/music/analyzeNotes';
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useKeyboardStore, useSequencerStore } from '../../hooks/useStores';
 import { TouchButton } from '../common/TouchButton';
 import { MouseArtwork } from './MouseArtwork';
@@ -31,11 +32,20 @@ function ReactingPortrait() {
 }
 
 /** Pip listens while notes sound and cheers at a named chord. */
-export function MouseButton({ size, onPress }: { size: number; onPress(): void }) {
+export function MouseButton({
+  size,
+  isOpenedByTap,
+  onPress,
+}: {
+  size: number;
+  isOpenedByTap: boolean;
+  onPress(): void;
+}) {
   return (
     <TouchButton
       testID="guide-button"
       label="Open Pip's guide"
+      isDisabled={useDoubleTapGuard(isOpenedByTap)}
       onPress={onPress}
       className="overflow-hidden rounded-full border border-accent bg-control"
       style={{ width: size, height: size }}

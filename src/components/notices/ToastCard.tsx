@@ -20,16 +20,19 @@ export function ToastCard({
 }) {
   const isInstrumentFocused = useLifecycleStore((state) => state.isInstrumentFocused);
   const shownAction = action?.needsInstrument && !isInstrumentFocused ? undefined : action;
-  useAnnouncement(detail ? `${title}. ${detail}` : title);
+  useAnnouncement(detail ? `${title}. ${detail}` : title, false);
   return (
     <FontScaleLimit value={1.3}>
       <View
         testID="toast"
+        // Otherwise the library's PanResponder takes the touch, which cancels the button's gesture on Android.
+        onStartShouldSetResponder={() => true}
+        onResponderTerminationRequest={() => false}
         className={`min-h-[52px] flex-row items-center gap-2 rounded-[26px] bg-bubble py-1 pl-3 ${shownAction ? 'pr-1' : 'pr-5'}`}
         style={{ ...placement, boxShadow: SHADOW }}
       >
         <Icon name={icon} size={24} color={isError ? colors.felt : colors.onBubbleCaption} />
-        <View accessible role="alert" aria-live="polite" style={{ flexShrink: 1 }}>
+        <View accessible role="alert" style={{ flexShrink: 1 }}>
           <AppText size={14} weight="semibold" color={colors.onBubble} numberOfLines={1}>
             {title}
           </AppText>

@@ -4,7 +4,7 @@ import { useLayout } from '../../hooks/useLayout';
 
 /** The row of buttons along the top of the facade. */
 export function TopBar({ children }: { children: ReactNode }) {
-  const { sidePadding, facade, panel } = useLayout();
+  const { sidePadding, facade, isWide } = useLayout();
   return (
     <View
       className="absolute z-10 flex-row items-center"
@@ -13,7 +13,7 @@ export function TopBar({ children }: { children: ReactNode }) {
         left: sidePadding,
         right: sidePadding,
         height: facade.buttonSize,
-        gap: panel.variant === 'wide' ? 10 : 6,
+        gap: isWide ? 10 : 6,
       }}
     >
       {children}

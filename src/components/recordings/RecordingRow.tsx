@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { getDurationMs, type RecordingSummary } from '../../domain/recording/recording';
-import { formatLength, formatRecordingDate } from '../../domain/recording/timeFormat';
+import { formatNonZeroDuration, formatRecordingDate } from '../../domain/recording/timeFormat';
 import { useLayout } from '../../hooks/useLayout';
 import { useLibraryStore, useStores, useTransportStore } from '../../hooks/useStores';
 import { AppText } from '../common/AppText';
@@ -29,7 +29,7 @@ export function RecordingRow({ recording, isRenaming, onLoad, onOpenMenu, onEndR
   const isLoaded = useTransportStore((state) => state.loadedRecording?.id === id);
   const rowRef = useRef<View>(null);
 
-  const duration = formatLength(getDurationMs(recording));
+  const duration = formatNonZeroDuration(getDurationMs(recording));
   const description = problem
     ? PROBLEM_MESSAGES[problem]
     : `${formatRecordingDate(createdAt, new Date())}, ${duration}, ${formatCount(layers.length, 'layer')}`;

@@ -6,7 +6,7 @@ import { Icon } from '../common/Icon';
 import { PillButton } from '../common/PillButton';
 
 export function RecordingsButton({ onPress }: { onPress(): void }) {
-  const { facade, panel } = useLayout();
+  const { facade, isWide } = useLayout();
   const hasUnsavedRecording = useLibraryStore((state) =>
     Object.values(state.problemsById).includes('unsaved'),
   );
@@ -16,7 +16,7 @@ export function RecordingsButton({ onPress }: { onPress(): void }) {
       label="Recordings"
       accessibilityHint={hasUnsavedRecording ? 'A recording is not saved yet' : undefined}
       icon="playlist-music"
-      isIconOnly={panel.variant !== 'wide'}
+      isIconOnly={!isWide}
       size={facade.buttonSize}
       onPress={onPress}
     >

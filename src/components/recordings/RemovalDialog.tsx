@@ -10,11 +10,17 @@ interface RemovalDialogProps {
 }
 
 export function RemovalDialog({ recording, action, onClose }: RemovalDialogProps) {
-  const { deleteRecording, removeLastLayer } = useStores().library.getState();
+  const { library, transport } = useStores();
+  const { deleteRecording, removeLastLayer } = library.getState();
+  const { id, layers } = recording;
   const name = getDisplayName(recording);
   const confirmRemoval = () => {
     onClose();
-    void (action === 'delete' ? deleteRecording : removeLastLayer)(recording.id, recording.layers.length);
+    void transport
+      .getState()
+      .changeStoredRecording(id, () =>
+        action === 'delete' ? deleteRecording(id) : removeLastLayer(id, layers.length),
+      );
   };
   const wording =
     action === 'delete'
@@ -25,7 +31,7 @@ export function RemovalDialog({ recording, action, onClose }: RemovalDialogProps
           confirmIcon: 'trash-can-outline',
         } as const)
       : ({
-          title: `Remove layer ${recording.layers.length} of “${name}”?`,
+          title: `Remove layer ${layers.length} of “${name}”?`,
           message: "What you played before it stays as it is. I can't bring the layer back.",
           confirmLabel: 'Remove',
           confirmIcon: 'undo-variant',

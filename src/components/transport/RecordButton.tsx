@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { formatDuration } from '../../domain/recording/timeFormat';
+import { useGuidedToggle } from '../../hooks/useGuidedToggle';
 import { useKeyframes } from '../../hooks/useKeyframes';
 import { useLayout } from '../../hooks/useLayout';
 import { useTransportStore } from '../../hooks/useStores';
@@ -30,15 +31,15 @@ function RecordingTimer() {
 }
 
 export function RecordButton() {
-  const { facade, panel } = useLayout();
+  const { facade, isWide } = useLayout();
   const isRecording = useTransportStore(
     ({ recState }) => recState === 'recording' || recState === 'overdubbing',
   );
   const isLoaded = useTransportStore((state) => state.loadedRecording !== null);
-  const toggleRecording = useTransportStore((state) => state.toggleRecording);
+  const toggleRecording = useGuidedToggle(useTransportStore((state) => state.toggleRecording));
   const pulseStyle = useKeyframes(PULSE, 1100);
   const label = isRecording ? 'Stop recording' : isLoaded ? 'Add layer' : 'Record';
-  const showsLabel = !isRecording && panel.variant === 'wide';
+  const showsLabel = !isRecording && isWide;
   const dotPadding = (facade.buttonSize - DOT_SIZE) / 2 - 1;
 
   return (

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { getDurationMs } from '../../domain/recording/recording';
-import { formatDuration, formatLength } from '../../domain/recording/timeFormat';
+import { formatDuration, formatNonZeroDuration } from '../../domain/recording/timeFormat';
+import { useGuidedToggle } from '../../hooks/useGuidedToggle';
 import { useLayout } from '../../hooks/useLayout';
 import { useStores, useTransportStore } from '../../hooks/useStores';
 import { colors, LAYER_COLORS } from '../../theme/tokens';
@@ -14,7 +15,7 @@ function PlaybackTime({ durationMs }: { durationMs: number }) {
   const position = useTransportStore((state) => formatDuration(Math.min(state.positionMs, durationMs)));
   return (
     <AppText size={12} color={colors.secondary}>
-      {`${position} / ${formatLength(durationMs)}`}
+      {`${position} / ${formatNonZeroDuration(durationMs)}`}
     </AppText>
   );
 }
@@ -39,12 +40,12 @@ function PlaybackProgress({ durationMs, color }: { durationMs: number; color: st
 
 /** The loaded recording. During an overdub it has no buttons, since the record button ends that. */
 export function RecordingChip({ canUnload }: { canUnload: boolean }) {
-  const { facade, panel } = useLayout();
+  const { facade, isWide } = useLayout();
   const { togglePlayback, unloadRecording } = useStores().transport.getState();
+  const handlePlayPress = useGuidedToggle(togglePlayback);
   const recording = useTransportStore((state) => state.loadedRecording);
   const recState = useTransportStore((state) => state.recState);
   if (!recording) return null;
-  const isLarge = panel.variant === 'wide';
   const isOverdubbing = recState === 'overdubbing';
   const showsUnload = canUnload && !isOverdubbing;
   const durationMs = getDurationMs(recording);
@@ -55,7 +56,7 @@ export function RecordingChip({ canUnload }: { canUnload: boolean }) {
       className="flex-row items-center rounded-full bg-control"
       style={{
         flexShrink: 1,
-        width: isLarge ? 272 : 190,
+        width: isWide ? 272 : 190,
         height: facade.buttonSize,
         paddingLeft: isOverdubbing ? 14 : 0,
         paddingRight: showsUnload ? 0 : 16,
@@ -67,7 +68,7 @@ export function RecordingChip({ canUnload }: { canUnload: boolean }) {
           label={recState === 'playing' ? 'Stop playback' : 'Play'}
           className="p-1"
           style={{ width: facade.buttonSize, height: facade.buttonSize }}
-          onPress={togglePlayback}
+          onPress={handlePlayPress}
         >
           <View className="flex-1 items-center justify-center rounded-full bg-accent">
             <Icon name={recState === 'playing' ? 'stop' : 'play'} size={24} color={colors.onAccent} />
@@ -75,12 +76,12 @@ export function RecordingChip({ canUnload }: { canUnload: boolean }) {
           <ControlHighlight control="play" />
         </TouchButton>
       )}
-      <View className={`flex-1 gap-1 ${isLarge ? 'pl-1.5' : 'pl-0.5'}`}>
+      <View className={`flex-1 gap-1 ${isWide ? 'pl-1.5' : 'pl-0.5'}`}>
         <View className="flex-row items-center gap-2">
-          <AppText size={isLarge ? 13 : 12} weight="semibold" numberOfLines={1} style={{ flex: 1 }}>
+          <AppText size={isWide ? 13 : 12} weight="semibold" numberOfLines={1} style={{ flex: 1 }}>
             {isOverdubbing ? `Layer ${recording.layers.length + 1}` : recording.name}
           </AppText>
-          {isLarge && <PlaybackTime durationMs={durationMs} />}
+          {isWide && <PlaybackTime durationMs={durationMs} />}
         </View>
         <PlaybackProgress
           durationMs={durationMs}
@@ -94,7 +95,7 @@ export function RecordingChip({ canUnload }: { canUnload: boolean }) {
           icon="close"
           variant="plain"
           isIconOnly
-          style={{ marginLeft: isLarge ? 0 : -8 }}
+          style={{ marginLeft: isWide ? 0 : -8 }}
           onPress={unloadRecording}
         />
       )}

@@ -1,13 +1,19 @@
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { RecordButton } from './RecordButton';
 import { RecordingChip } from './RecordingChip';
 
-export function TransportControls({ canUnload, style }: { canUnload: boolean; style?: ViewStyle }) {
-  const isLarge = useLayout().panel.variant === 'wide';
+interface TransportControlsProps {
+  canRecord: boolean;
+  canUnload: boolean;
+  maxWidth?: number;
+}
+
+export function TransportControls({ canRecord, canUnload, maxWidth }: TransportControlsProps) {
+  const { isWide } = useLayout();
   return (
-    <View className="flex-row items-center" style={[{ flexShrink: 1, gap: isLarge ? 10 : 4 }, style]}>
-      <RecordButton />
+    <View className="flex-row items-center" style={{ flexShrink: 1, gap: isWide ? 10 : 4, maxWidth }}>
+      {canRecord && <RecordButton />}
       <RecordingChip canUnload={canUnload} />
     </View>
   );

@@ -32,7 +32,7 @@ export interface GuideStep {
   initialSettings?: Partial<Settings>;
   startsWithMetronomeOff?: boolean;
   /**
-   * Shows the record button, with nothing loaded or with the recording made in the guide. A step that needs
+   * Shows the recording controls, with nothing loaded or with the recording made in the guide. A step that needs
    * that recording is passed over when there is none.
    */
   transport?: 'empty' | 'guideRecording';
@@ -52,10 +52,12 @@ export interface StepProgress {
   phase: 'trying' | 'cheering' | 'finished';
   /** Only notes pressed after the step began, oldest first. */
   heldNotes: readonly { midi: number; keyIndex: number; pressedAtMs: number }[];
-  /** The goal's own counter: melody position, keys in a slide, net octave change. */
+  /** The repetitions done: notes of the melody, keys in the slide, clicks heard or notes recorded. */
   count: number;
-  /** The pitch classes of the current or last try at a chord. */
-  triedPitchClasses: readonly number[];
+  /** The first half of a two-part goal is done: the octave is shifted, or the recording runs. */
+  isArmed: boolean;
+  /** The pitch classes of the current or last attempt at a chord. */
+  attemptedPitchClasses: readonly number[];
   /** The distinct notes of each pointer's current slide. */
   slideNotesByPointer: Readonly<Record<number, readonly number[]>>;
   missCount: number;
@@ -65,12 +67,12 @@ export interface StepProgress {
   hint: string | null;
   /** The goal is reached at this time unless an event clears it first. */
   goalDeadlineMs: number | null;
-  /** When the idle hint appears (while trying) or the cheer ends (while cheering). */
+  /** When the idle hint appears (trying), the cheer ends (cheering) or held keys stop mattering (finished). */
   phaseDeadlineMs: number | null;
 }
 
 export type GuideControl =
-  'stopKnob' | 'octaveUp' | 'octaveDown' | 'display' | 'metronome' | 'record' | 'play';
+  'stopKnob' | 'octaveUp' | 'octaveDown' | 'display' | 'keyboard' | 'metronome' | 'record' | 'play';
 
 export type PawGesture =
   | { motion: 'tap'; keyIndices: readonly number[] }

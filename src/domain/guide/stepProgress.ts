@@ -9,7 +9,8 @@ export function createStepProgress(timeMs: number, acceptsBrokenChords: boolean)
     phase: 'trying',
     heldNotes: [],
     count: 0,
-    triedPitchClasses: [],
+    isArmed: false,
+    attemptedPitchClasses: [],
     slideNotesByPointer: {},
     missCount: 0,
     cancelCount: 0,
@@ -32,7 +33,9 @@ export function reduceStepProgress(step: GuideStep, progress: StepProgress, even
   if (current.phase !== 'trying' || event.type === 'timeElapsed') return current;
   const isFromEarlierStep =
     event.type === 'noteOff' && !current.heldNotes.some(({ midi }) => midi === event.midi);
-  if (isFromEarlierStep) return current;
+  // A metronome that ticks through another step is no sign that the player is active.
+  const isUnrelatedClick = event.type === 'metronomeClicked' && step.goal.type !== 'metronome';
+  if (isFromEarlierStep || isUnrelatedClick) return current;
 
   const tracked = {
     ...current,
@@ -64,12 +67,19 @@ function applyDeadlines(step: GuideStep, progress: StepProgress, timeMs: number)
     };
   }
   if (!hasPassed(progress.phaseDeadlineMs)) return progress;
-  if (progress.phase === 'cheering') return { ...progress, phase: 'finished', phaseDeadlineMs: null };
+  if (progress.phase === 'cheering')
+    return { ...progress, phase: 'finished', phaseDeadlineMs: timeMs + IDLE_TIMEOUT_MS };
+  if (progress.phase === 'finished') return { ...progress, phaseDeadlineMs: null };
   return {
     ...progress,
     hint: getGoalRule(step.goal).getIdleHint?.(progress) ?? step.hint,
     phaseDeadlineMs: null,
   };
+}
+
+/** A finished step waits for the keys to lift, but not for ever: a palm may be resting on them. */
+export function isReadyToAdvance({ phase, phaseDeadlineMs }: StepProgress, heldNoteCount: number): boolean {
+  return phase === 'finished' && (heldNoteCount === 0 || phaseDeadlineMs === null);
 }
 
 /** After a success, only the filled chips and dots remain. */

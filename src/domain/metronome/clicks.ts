@@ -5,7 +5,7 @@ export interface Click {
   beatIndex: number;
 }
 
-export interface Meter {
+interface Meter {
   bpm: number;
   beatsPerBar: number;
 }

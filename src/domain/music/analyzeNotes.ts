@@ -21,7 +21,7 @@ export interface Analysis {
   members: readonly { name: string; pitchClass: number }[];
 }
 
-export interface AnalysisOptions {
+interface AnalysisOptions {
   noteNaming: NoteNaming;
   showIntervals: boolean;
 }

@@ -5,7 +5,7 @@ export function formatDuration(durationMs: number): string {
 }
 
 /** Like `formatDuration`, but a recording is never "0:00" long. */
-export function formatLength(durationMs: number): string {
+export function formatNonZeroDuration(durationMs: number): string {
   return formatDuration(Math.max(1000, durationMs));
 }
 

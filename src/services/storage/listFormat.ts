@@ -36,7 +36,7 @@ export interface RecordingList {
 }
 
 /** What can still be read from a damaged entry. */
-const remnantSchema = v.fallback(
+const partialEntrySchema = v.fallback(
   v.object({
     id: v.fallback(v.optional(v.string()), undefined),
     name: v.fallback(v.optional(v.string()), undefined),
@@ -54,7 +54,7 @@ export const listSchema = v.pipe(
       if (result.success) {
         list.entries.push(result.output);
       } else {
-        const { id = `damaged-${index}`, name } = v.parse(remnantSchema, storedValue);
+        const { id = `damaged-${index}`, name } = v.parse(partialEntrySchema, storedValue);
         list.damagedEntries.push({ id, name, storedValue });
       }
     });

@@ -6,8 +6,7 @@ const envelopeSchema = v.object({ version: v.number() });
 
 export type ReadFailure = 'unreadable' | 'damaged' | 'newerVersion';
 
-export type ReadResult<Value> =
-  { status: 'ok'; value: Value } | { status: 'missing' } | { status: ReadFailure };
+type ReadResult<Value> = { status: 'ok'; value: Value } | { status: 'missing' } | { status: ReadFailure };
 
 /** Reads a JSON object with a `version` field. Never rejects. */
 export async function readVersionedValue<Value>(

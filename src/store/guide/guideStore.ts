@@ -5,6 +5,7 @@ import {
   createStepProgress,
   getNextDeadlineMs,
   getStepCue,
+  isReadyToAdvance,
   reduceStepProgress,
 } from '../../domain/guide/stepProgress';
 import type { GuideDependencies } from './GuideDependencies';
@@ -32,15 +33,12 @@ export interface GuideState {
   playDemonstration(): void;
 }
 
-export type GuideStore = StoreApi<GuideState>;
-
-export function createGuideStore(dependencies: GuideDependencies): GuideStore {
-  const { settings, keyboard, metronome, transport } = dependencies;
+export function createGuideStore(dependencies: GuideDependencies): StoreApi<GuideState> {
+  const { settings, audio, keyboard, metronome, transport } = dependencies;
   const { updateSettings } = settings.getState();
   const phrasePlayer = createPhrasePlayer(dependencies);
   let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
   let unsubscribeFromInputs: (() => void) | undefined;
-  let octaveOffsetBeforeGuide = 0;
 
   return createStore<GuideState>((set, get) => {
     function publishProgress(stepIndex: number, progress: StepProgress) {
@@ -60,12 +58,12 @@ export function createGuideStore(dependencies: GuideDependencies): GuideStore {
       const step = getGuideStep(stepIndex);
       const progress = reduceStepProgress(step, previousProgress, { ...input, timeMs: performance.now() });
       publishProgress(stepIndex, progress);
-      if (input.type === 'recordingFinished' && input.recordingId)
-        updateSettings({ guideRecordingId: input.recordingId });
-      if (step.fanfare && previousProgress.phase === 'trying' && progress.phase === 'cheering') {
-        void phrasePlayer.playPhrase(step.fanfare);
+      if (previousProgress.phase === 'trying' && progress.phase === 'cheering') {
+        if (input.type === 'recordingFinished') updateSettings({ guideRecordingId: input.recordingId });
+        // A fanfare must not restart the sound after an interruption.
+        if (step.fanfare && audio.getState().status === 'running') void phrasePlayer.playPhrase(step.fanfare);
       }
-      if (progress.phase === 'finished' && keyboard.getState().heldNotes.size === 0) get().goToNextStep();
+      if (isReadyToAdvance(progress, keyboard.getState().heldNotes.size)) get().goToNextStep();
     }
 
     function endStep() {
@@ -97,14 +95,17 @@ export function createGuideStore(dependencies: GuideDependencies): GuideStore {
       cue: {},
 
       openGuide() {
-        const { guideStep, octaveOffset } = settings.getState().settings;
-        if (get().status === 'closed') octaveOffsetBeforeGuide = octaveOffset;
+        const { guideStep, octaveOffset, octaveOffsetBeforeGuide } = settings.getState().settings;
+        updateSettings({ octaveOffsetBeforeGuide: octaveOffsetBeforeGuide ?? octaveOffset });
         beginStep(guideStep < GUIDE_STEPS.length ? guideStep : 0);
       },
 
       pauseGuide() {
         if (get().status !== 'active') return;
         endStep();
+        const { stepIndex, progress } = get();
+        if (progress.phase !== 'trying')
+          updateSettings({ guideStep: Math.min(stepIndex + 1, GUIDE_STEPS.length - 1) });
         set({ status: 'paused', cue: {} });
       },
 
@@ -113,8 +114,13 @@ export function createGuideStore(dependencies: GuideDependencies): GuideStore {
         endStep();
         metronome.getState().stopMetronome();
         const { loadedRecording, unloadRecording } = transport.getState();
-        if (loadedRecording?.id === settings.getState().settings.guideRecordingId) unloadRecording();
-        updateSettings({ octaveOffset: octaveOffsetBeforeGuide });
+        const { guideRecordingId, octaveOffset, octaveOffsetBeforeGuide } = settings.getState().settings;
+        // With nothing loaded, this cancels a load that is still reading.
+        if (!loadedRecording || loadedRecording.id === guideRecordingId) unloadRecording();
+        updateSettings({
+          octaveOffset: octaveOffsetBeforeGuide ?? octaveOffset,
+          octaveOffsetBeforeGuide: null,
+        });
         set({ status: 'closed', cue: {} });
       },
 

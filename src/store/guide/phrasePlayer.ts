@@ -1,15 +1,15 @@
 import { createPhraseEvents, type Phrase } from '../../domain/guide/phrase';
 import { DEMONSTRATION_LAYER } from '../../services/audio/AudioEngine';
 import { START_DELAY_SECONDS } from '../../services/scheduling/lookaheadScheduler';
+import { createAudioWaiter } from '../audioStore';
 import type { GuideDependencies } from './GuideDependencies';
 
 /** Plays Pip's phrases through the sequencer, so they never reach the goal as keyboard events. */
 export function createPhrasePlayer({ engine, settings, audio, sequencer, transport }: GuideDependencies) {
-  let requestCount = 0;
+  const { waitForAudio, cancelWait } = createAudioWaiter(audio);
   return {
     async playPhrase(phrase: Phrase) {
-      const requestId = ++requestCount;
-      if (!(await audio.getState().startAudio()) || requestId !== requestCount) return;
+      if (!(await waitForAudio())) return;
       // The sequencer plays one sequence at a time, and the player's own music comes first.
       if (transport.getState().recState !== 'idle') return;
       sequencer.getState().playSequence({
@@ -21,7 +21,7 @@ export function createPhrasePlayer({ engine, settings, audio, sequencer, transpo
     },
 
     stopPhrase() {
-      requestCount += 1;
+      cancelWait();
       sequencer.getState().stopSequence();
     },
   };

@@ -57,7 +57,10 @@ export function startRecordingSession(
     if (!newLayer) return null;
     const updatedAt = new Date().toISOString();
     baseRecording ??= createEmptyRecording(updatedAt);
-    return { ...baseRecording, updatedAt, layers: [...baseRecording.layers, newLayer] };
+    const { id, layers } = baseRecording;
+    // A rename may have been stored since the session began.
+    const { name } = library.getState().recordings.find((recording) => recording.id === id) ?? baseRecording;
+    return { ...baseRecording, name, updatedAt, layers: [...layers, newLayer] };
   }
 
   function getReachedLimit(): RecordingLimit | undefined {

@@ -7,6 +7,7 @@ import {
 } from '../../domain/recording/recording';
 import type { RecState, TransportEvent } from '../../domain/recording/transportEvent';
 import { START_DELAY_SECONDS, type SchedulerTask } from '../../services/scheduling/lookaheadScheduler';
+import { createAudioWaiter } from '../audioStore';
 import { createEmitter, type Emitter } from '../createEmitter';
 import { startRecordingSession, type RecordingSession } from './recordingSession';
 import type { TransportDependencies } from './TransportDependencies';
@@ -26,6 +27,8 @@ export interface TransportState {
   /** Resolves to whether the recording is now loaded. */
   loadRecording(id: string): Promise<boolean>;
   unloadRecording(): void;
+  /** Keeps the recording off the organ during `change`, so that an overdub cannot save an outdated copy. */
+  changeStoredRecording(id: string, change: () => Promise<void>): Promise<void>;
   /** Unloads the loaded recording and records a new one. */
   startNewRecording(): Promise<void>;
   dismissLayerLimit(): void;
@@ -44,18 +47,14 @@ export function createTransportStore(dependencies: TransportDependencies): Trans
   /** The audio-clock time of position 0. */
   let originTime = 0;
   let session: RecordingSession | undefined;
-  /** Each request supersedes the ones still waiting for the audio clock or for storage. */
-  let requestCount = 0;
+  const { waitForAudio, cancelWait } = createAudioWaiter(audio);
+  /** A load that is still reading is superseded by another load, an unload, or the start of the clock. */
+  let loadCount = 0;
 
   const getPositionMs = () => Math.max(0, Math.round((engine.now() - originTime) * 1000));
 
-  async function waitForAudio(): Promise<boolean> {
-    const requestId = ++requestCount;
-    return (await audio.getState().startAudio()) && requestId === requestCount;
-  }
-
   const store = createStore<TransportState>((set, get) => {
-    const followClock: SchedulerTask = () => {
+    const updatePosition: SchedulerTask = () => {
       const { recState, loadedRecording } = get();
       const positionMs = getPositionMs();
       if (recState === 'playing' && loadedRecording && positionMs >= getDurationMs(loadedRecording)) {
@@ -69,6 +68,7 @@ export function createTransportStore(dependencies: TransportDependencies): Trans
     };
 
     function startClock(startMs: number) {
+      loadCount += 1;
       const { loadedRecording } = get();
       // A recording that starts in silence needs no delay, so its duration is exactly tap to tap.
       const delaySeconds = loadedRecording || metronome.getState().isRunning ? START_DELAY_SECONDS : 0;
@@ -86,12 +86,12 @@ export function createTransportStore(dependencies: TransportDependencies): Trans
     function enterState(recState: RecState) {
       set({ recState });
       emitter.emit({ type: 'recStateChanged', recState });
-      if (recState === 'idle') scheduler.removeTask(followClock);
-      else scheduler.addTask(followClock);
+      if (recState === 'idle') scheduler.removeTask(updatePosition);
+      else scheduler.addTask(updatePosition);
     }
 
-    function haltTransport(positionMs: number) {
-      requestCount += 1;
+    function stopAtPosition(positionMs: number) {
+      cancelWait();
       const { recState } = get();
       set({ positionMs });
       if (recState === 'idle') return;
@@ -134,16 +134,26 @@ export function createTransportStore(dependencies: TransportDependencies): Trans
 
       async loadRecording(id) {
         get().stopTransport();
-        const requestId = requestCount;
+        const loadId = ++loadCount;
         const recording = await library.getState().readRecording(id);
-        if (!recording || requestId !== requestCount) return false;
+        if (!recording || loadId !== loadCount) return false;
         set({ loadedRecording: recording });
         return true;
       },
 
       unloadRecording() {
         get().stopTransport();
+        loadCount += 1;
         set({ loadedRecording: null, isLayerLimitShown: false });
+      },
+
+      async changeStoredRecording(id, change) {
+        const wasLoaded = get().loadedRecording?.id === id;
+        if (wasLoaded) get().unloadRecording();
+        const loadId = loadCount;
+        await change();
+        const stillExists = library.getState().recordings.some((recording) => recording.id === id);
+        if (wasLoaded && stillExists && loadId === loadCount) await get().loadRecording(id);
       },
 
       startNewRecording() {
@@ -152,31 +162,21 @@ export function createTransportStore(dependencies: TransportDependencies): Trans
       },
 
       dismissLayerLimit: () => set({ isLayerLimitShown: false }),
-      stopTransport: () => haltTransport(0),
+      stopTransport: () => stopAtPosition(0),
 
       pauseTransport() {
         const { recState, positionMs } = get();
-        haltTransport(recState === 'playing' ? getPositionMs() : recState === 'idle' ? positionMs : 0);
+        stopAtPosition(recState === 'playing' ? getPositionMs() : recState === 'idle' ? positionMs : 0);
       },
     };
   });
 
-  // The loaded recording follows a rename, a removed layer and a delete.
-  library.subscribe(({ recordings }, { recordings: previousRecordings }) => {
-    const { loadedRecording, unloadRecording, stopTransport } = store.getState();
-    if (!loadedRecording) return;
-    const [summary, previousSummary] = [recordings, previousRecordings].map((list) =>
-      list.find(({ id }) => id === loadedRecording.id),
-    );
-    if (!previousSummary) return;
-    if (!summary) return unloadRecording();
-    const hasLostLayer = summary.layers.length < previousSummary.layers.length;
-    if (!hasLostLayer && summary.name === loadedRecording.name) return;
-    if (hasLostLayer) stopTransport();
-    const layers = hasLostLayer
-      ? loadedRecording.layers.slice(0, summary.layers.length)
-      : loadedRecording.layers;
-    store.setState({ loadedRecording: { ...loadedRecording, name: summary.name, layers } });
+  // The loaded recording follows a rename.
+  library.subscribe(({ recordings }) => {
+    const { loadedRecording } = store.getState();
+    const name = recordings.find(({ id }) => id === loadedRecording?.id)?.name;
+    if (loadedRecording && name && name !== loadedRecording.name)
+      store.setState({ loadedRecording: { ...loadedRecording, name } });
   });
 
   return store;

@@ -14,7 +14,7 @@ function getDisplayWidth({ isShort, contentWidth }: Layout): number {
 }
 
 /** The width that the top bar has to the left of the display. */
-export function getTopBarRoom(layout: Layout): number {
+export function getTopBarAvailableWidth(layout: Layout): number {
   return layout.isShort ? (layout.contentWidth - getDisplayWidth(layout)) / 2 + 4 : layout.contentWidth;
 }
 

@@ -33,9 +33,8 @@ function CaptionedControl({ caption, children }: { caption: string; children: Re
 }
 
 export function ControlPanel({ onOpenMetronome }: { onOpenMetronome(): void }) {
-  const { panel, sidePadding, contentWidth } = useLayout();
-  const hasAudioFailed = useAudioStore((state) => state.status === 'failed');
-  const isLarge = panel.variant === 'wide';
+  const { panel, sidePadding, contentWidth, isWide: isLarge } = useLayout();
+  const hasAudioFailed = useAudioStore((state) => state.hasFailed);
 
   const stopControls = (
     <View className="flex-1 flex-row items-center" style={{ gap: isLarge ? 16 : 8 }}>

@@ -20,7 +20,7 @@ export function createChordRule(keyIndices: readonly number[]): GoalRule {
   const findExtra = (pitchClasses: readonly number[]) =>
     pitchClasses.find((pitchClass) => !goalPitchClasses.includes(pitchClass));
 
-  function describeTry(pitchClasses: readonly number[]): string {
+  function describeAttempt(pitchClasses: readonly number[]): string {
     const extra = findExtra(pitchClasses);
     const missing = findMissing(pitchClasses);
     if (extra !== undefined) {
@@ -33,8 +33,13 @@ export function createChordRule(keyIndices: readonly number[]): GoalRule {
 
   function reduceBrokenChord(progress: StepProgress, event: GuideEvent): Partial<StepProgress> {
     if (event.type !== 'noteOn') return {};
-    const triedPitchClasses = [...new Set([...progress.triedPitchClasses, getPitchClass(event.midi)])];
-    return { triedPitchClasses, ...(findMissing(triedPitchClasses).length === 0 && reachGoal(event)) };
+    const attemptedPitchClasses = [
+      ...new Set([...progress.attemptedPitchClasses, getPitchClass(event.midi)]),
+    ];
+    return {
+      attemptedPitchClasses,
+      ...(findMissing(attemptedPitchClasses).length === 0 && reachGoal(event)),
+    };
   }
 
   function reduceHeldChord(progress: StepProgress, event: GuideEvent): Partial<StepProgress> {
@@ -42,7 +47,7 @@ export function createChordRule(keyIndices: readonly number[]): GoalRule {
     if (event.type === 'touchesCancelled' && event.pointerCount >= 2 && keyIndices.length >= 3) {
       const cancelCount = progress.cancelCount + 1;
       if (cancelCount < CANCELS_BEFORE_TIP) return { cancelCount };
-      return { cancelCount, acceptsBrokenChords: true, triedPitchClasses: [], hint: SYSTEM_GESTURE_TIP };
+      return { cancelCount, acceptsBrokenChords: true, attemptedPitchClasses: [], hint: SYSTEM_GESTURE_TIP };
     }
     if (event.type !== 'noteOn' && event.type !== 'noteOff') return {};
 
@@ -50,8 +55,8 @@ export function createChordRule(keyIndices: readonly number[]): GoalRule {
     const isMatch = findMissing(held).length === 0 && findExtra(held) === undefined;
     return {
       goalDeadlineMs: isMatch ? (progress.goalDeadlineMs ?? event.timeMs + HOLD_DURATION_MS) : null,
-      ...(event.type === 'noteOn' && { triedPitchClasses: held }),
-      ...(held.length === 0 && registerMiss(progress, describeTry(progress.triedPitchClasses))),
+      ...(event.type === 'noteOn' && { attemptedPitchClasses: held }),
+      ...(held.length === 0 && registerMiss(progress, describeAttempt(progress.attemptedPitchClasses))),
     };
   }
 
@@ -61,7 +66,7 @@ export function createChordRule(keyIndices: readonly number[]): GoalRule {
 
     getCue(progress) {
       const missing = findMissing(
-        progress.acceptsBrokenChords ? progress.triedPitchClasses : getHeldPitchClasses(progress),
+        progress.acceptsBrokenChords ? progress.attemptedPitchClasses : getHeldPitchClasses(progress),
       );
       const missingKeyIndices = keyIndices.filter((keyIndex) => missing.includes(getPitchClass(keyIndex)));
       return {
@@ -79,7 +84,7 @@ export function createChordRule(keyIndices: readonly number[]): GoalRule {
 
     getIdleHint(progress) {
       if (progress.acceptsBrokenChords) return SYSTEM_GESTURE_TIP;
-      return progress.heldNotes.length > 0 ? describeTry(getHeldPitchClasses(progress)) : undefined;
+      return progress.heldNotes.length > 0 ? describeAttempt(getHeldPitchClasses(progress)) : undefined;
     },
   };
 }

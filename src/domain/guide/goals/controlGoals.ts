@@ -1,7 +1,8 @@
 import { MAX_OCTAVE_OFFSET, MIN_OCTAVE_OFFSET } from '../../keyboard/keyRange';
 import { STOP_IDS, type StopId } from '../../music/stopIds';
-import type { GoalRule, StepProgress } from '../guideTypes';
-import { clearMisses, MIDDLE_KEY_INDEX, reachGoal, registerMiss } from './outcomes';
+import type { GoalRule } from '../guideTypes';
+import { createKeyCue, MIDDLE_KEY_INDEX } from './cues';
+import { clearMisses, reachGoal, registerMiss } from './outcomes';
 
 /** Longer than the gap between two taps, so passing the detent does not count. */
 const KNOB_REST_DURATION_MS = 800;
@@ -30,29 +31,27 @@ export function createStopRule(stopId: StopId): GoalRule {
 export function createOctaveRule(direction: 1 | -1): GoalRule {
   const [buttonName, otherButtonName] = direction > 0 ? ['plus', 'minus'] : ['minus', 'plus'];
   const limit = direction > 0 ? MAX_OCTAVE_OFFSET : MIN_OCTAVE_OFFSET;
-  /** `count` is 1 while the last octave change went in `direction`. */
-  const hasShifted = ({ count }: StepProgress) => count > 0;
 
   return {
     reduceEvent(progress, event) {
       if (event.type === 'octaveChanged') {
         return event.octaveDelta * direction > 0
-          ? { count: 1, ...clearMisses() }
+          ? { isArmed: true, ...clearMisses() }
           : {
-              count: 0,
+              isArmed: false,
               ...registerMiss(progress, `That was ${otherButtonName}. Tap ${buttonName}, by my paw!`),
             };
       }
       if (event.type !== 'noteOn') return {};
-      return hasShifted(progress)
+      return progress.isArmed
         ? reachGoal(event)
         : registerMiss(progress, `First tap ${buttonName}, by my paw. Then play!`);
     },
     getCue: (progress) =>
-      hasShifted(progress)
-        ? { keyIndices: [MIDDLE_KEY_INDEX], paw: { motion: 'tap', keyIndices: [MIDDLE_KEY_INDEX] } }
+      progress.isArmed
+        ? createKeyCue(MIDDLE_KEY_INDEX)
         : { control: direction > 0 ? 'octaveUp' : 'octaveDown' },
-    getIdleHint: (progress) => (hasShifted(progress) ? 'Good! Now press any key.' : undefined),
+    getIdleHint: (progress) => (progress.isArmed ? 'Good! Now press any key.' : undefined),
     getRequiredSettings: ({ octaveOffset }) => (octaveOffset === limit ? { octaveOffset: 0 } : {}),
   };
 }

@@ -1,7 +1,8 @@
 import { getPitchClass } from '../../music/pitch';
 import { formatNotePlaceholders } from '../guideText';
 import type { GoalRule } from '../guideTypes';
-import { clearMisses, MIDDLE_KEY_INDEX, reachGoal, registerMiss } from './outcomes';
+import { createKeyCue, MIDDLE_KEY_INDEX } from './cues';
+import { clearMisses, reachGoal, registerMiss } from './outcomes';
 
 const SLIDE_PAW = { motion: 'slide', fromKeyIndex: 12, toKeyIndex: 21 } as const;
 
@@ -33,7 +34,7 @@ export function createHoldRule(durationMs: number): GoalRule {
     getCue: ({ heldNotes: [oldestNote] }) =>
       oldestNote
         ? { holdTimer: { keyIndex: oldestNote.keyIndex, startMs: oldestNote.pressedAtMs, durationMs } }
-        : { keyIndices: [MIDDLE_KEY_INDEX], paw: { motion: 'hold', keyIndices: [MIDDLE_KEY_INDEX] } },
+        : createKeyCue(MIDDLE_KEY_INDEX, 'hold'),
   };
 }
 
@@ -73,7 +74,7 @@ export function createFindNoteRule(keyIndex: number, landmarkKeyIndices: readonl
     getCue: ({ missCount, hint }) => ({
       noteChips: [{ pitchClass, isFilled: false }],
       ...(missCount > 0 || hint !== null
-        ? { keyIndices: [keyIndex], paw: { motion: 'tap', keyIndices: [keyIndex] } }
+        ? createKeyCue(keyIndex)
         : {
             keyIndices: landmarkKeyIndices,
             paw: { motion: 'slide', fromKeyIndex: Math.max(...landmarkKeyIndices), toKeyIndex: keyIndex },

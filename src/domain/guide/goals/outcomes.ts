@@ -2,9 +2,6 @@ import type { GuideEvent, StepProgress } from '../guideTypes';
 
 const MISSES_BEFORE_HINT = 2;
 
-/** The key that the paw points at where any key will do. */
-export const MIDDLE_KEY_INDEX = 12;
-
 export function reachGoal({ timeMs }: GuideEvent): Partial<StepProgress> {
   return { goalDeadlineMs: timeMs };
 }

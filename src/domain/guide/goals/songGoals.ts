@@ -1,5 +1,6 @@
 import type { GoalRule } from '../guideTypes';
-import { clearMisses, MIDDLE_KEY_INDEX, reachGoal, registerMiss } from './outcomes';
+import { createKeyCue, MIDDLE_KEY_INDEX } from './cues';
+import { clearMisses, reachGoal, registerMiss } from './outcomes';
 
 /** The keys that the paw suggests before it points at the record button again. */
 const SUGGESTED_KEY_INDICES = [MIDDLE_KEY_INDEX, 16, 19];
@@ -20,17 +21,17 @@ export function createMetronomeRule(beatCount: number): GoalRule {
   };
 }
 
-/** Serves a new recording and an overdub. `count` is 0 before the start, then 1 plus the notes played. */
+/** Serves a new recording and an overdub. */
 export function createRecordRule(): GoalRule {
   return {
     reduceEvent(progress, event) {
       switch (event.type) {
-        case 'recStateChanged':
-          return event.recState === 'recording' || event.recState === 'overdubbing'
-            ? { count: 1, hint: null }
-            : { count: 0 };
+        case 'recStateChanged': {
+          const isRecording = event.recState === 'recording' || event.recState === 'overdubbing';
+          return { isArmed: isRecording, count: 0, ...(isRecording && { hint: null }) };
+        }
         case 'noteOn':
-          return progress.count > 0
+          return progress.isArmed
             ? { count: progress.count + 1, hint: null }
             : registerMiss(progress, 'Tap the red dot first, by my paw. Then play!');
         case 'recordingFinished':
@@ -41,15 +42,13 @@ export function createRecordRule(): GoalRule {
           return {};
       }
     },
-    getCue({ count }) {
-      const keyIndex = SUGGESTED_KEY_INDICES[count - 1];
-      return keyIndex === undefined
-        ? { control: 'record' }
-        : { keyIndices: [keyIndex], paw: { motion: 'tap', keyIndices: [keyIndex] } };
+    getCue({ isArmed, count }) {
+      const keyIndex = SUGGESTED_KEY_INDICES[count];
+      return isArmed && keyIndex !== undefined ? createKeyCue(keyIndex) : { control: 'record' };
     },
-    getIdleHint({ count }) {
-      if (count === 0) return undefined;
-      return count === 1
+    getIdleHint({ isArmed, count }) {
+      if (!isArmed) return undefined;
+      return count === 0
         ? "I'm listening! Play any keys you like."
         : 'All done? Tap the red dot again to keep it.';
     },

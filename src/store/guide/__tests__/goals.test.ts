@@ -95,7 +95,7 @@ it('keeps the position in the tune after a wrong key', async () => {
 describe('after two system cancels of a three-finger chord', () => {
   async function cancelTwice() {
     const app = await launchGuide(9);
-    for (let tryIndex = 0; tryIndex < 2; tryIndex++) {
+    for (let attemptIndex = 0; attemptIndex < 2; attemptIndex++) {
       [12, 16, 19].forEach((keyIndex) => app.pressKey(keyIndex));
       await advanceTime(100);
       app.stores.keyboard.getState().cancelTouches();

@@ -16,6 +16,35 @@ it('waits for the keys to lift before it goes on', async () => {
   expect(app.getStepNumber()).toBe(2);
 });
 
+it('goes on after 10 s when a palm rests on the keys', async () => {
+  const app = await launchGuide(1);
+  app.pressKey(0);
+  await advanceTime(10_000);
+  expect(app.getStepNumber()).toBe(2);
+});
+
+it('gives the idle hint while the metronome ticks', async () => {
+  const app = await launchGuide(4);
+  await app.stores.metronome.getState().toggleMetronome();
+  await advanceTime(8000);
+  expect(app.getMessage()).toMatch(/by my paw/);
+});
+
+it('does not restart the sound for a fanfare after an interruption', async () => {
+  const app = await launchGuide(5);
+  await STEP_ACTIONS[4].reachGoal(app);
+  app.audioEngine.emitInterruption();
+  await advanceTime(1000);
+  expect(app.audioEngine.isRunning).toBe(false);
+});
+
+it('restores the octave on leaving after a restart', async () => {
+  const { stores } = await relaunchStores(await launchGuide(6, { octaveOffset: -1 }));
+  stores.guide.getState().openGuide();
+  stores.guide.getState().skipGuide();
+  expect(stores.settings.getState().settings.octaveOffset).toBe(-1);
+});
+
 it('plays a fanfare on the Trumpet when the knob rests there', async () => {
   const app = await launchGuide(5);
   await STEP_ACTIONS[4].reachGoal(app);
@@ -70,6 +99,23 @@ describe('the song steps', () => {
     app.getGuide().goToNextStep();
     await advanceTime(0);
     expect([app.getStepNumber(), app.getTransport().loadedRecording.name]).toEqual([14, 'Recording 1']);
+  });
+
+  it('keeps the first recording when another follows during the cheer', async () => {
+    const app = await launchGuide(13);
+    await app.recordKeys([0]);
+    await app.recordKeys([4]);
+    await advanceTime(2000);
+    expect(app.getTransport().loadedRecording.name).toBe('Recording 1');
+  });
+
+  it('goes on with a recording that a visit to Settings has saved', async () => {
+    const app = await launchGuide(13);
+    await app.getTransport().toggleRecording();
+    await app.playKey(0);
+    app.getGuide().pauseGuide();
+    app.getGuide().openGuide();
+    expect(app.getStepNumber()).toBe(14);
   });
 
   it('loads the recording again after a restart', async () => {

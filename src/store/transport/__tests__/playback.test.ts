@@ -151,9 +151,25 @@ describe('overdub', () => {
     const app = await launchWithRecording();
     const [{ layers: originalLayers }] = await readAllRecordings(app);
     await app.recordKeys([12], 12_000);
-    await app.getLibrary().removeLastLayer(app.id, 2);
+    await app.getTransport().changeStoredRecording(app.id, () => app.getLibrary().removeLastLayer(app.id, 2));
     const [{ layers }] = await readAllRecordings(await relaunchStores(app));
     expect([layers, app.getTransport().loadedRecording.layers]).toEqual([originalLayers, originalLayers]);
+  });
+
+  it('loses no take that is recorded while a layer is being removed from slow storage', async () => {
+    const app = await launchWithRecording();
+    await app.recordKeys([12]);
+    const set = app.storage.set.bind(app.storage);
+    app.storage.set = (key, value) =>
+      new Promise((resolve) => setTimeout(resolve, 2000)).then(() => set(key, value));
+    void app.getTransport().changeStoredRecording(app.id, () => app.getLibrary().removeLastLayer(app.id, 2));
+    await app.recordKeys([14], 3000);
+    await app.recordKeys([16]);
+    await advanceTime(20_000);
+    const recordings = await readAllRecordings(await relaunchStores(app));
+    expect(recordings.flatMap(({ layers }) => layers.map(({ events }) => events[0].midi))).toEqual([
+      64, 62, 48,
+    ]);
   });
 
   it('keeps a name that changed while the recording was loaded', async () => {
@@ -166,6 +182,6 @@ describe('overdub', () => {
 
 it('unloads the loaded recording when it is deleted', async () => {
   const app = await launchWithRecording();
-  await app.getLibrary().deleteRecording(app.id);
+  await app.getTransport().changeStoredRecording(app.id, () => app.getLibrary().deleteRecording(app.id));
   expect(app.getTransport().loadedRecording).toBeNull();
 });
