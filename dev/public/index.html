@@ -24,8 +24,7 @@
         outline: none;
       }
       /* A native view changes its opacity without a redraw; a browser needs a layer for that. */
-      [data-testid^='pipe-'],
-      [data-testid^='petal-'] {
+      [data-testid^='light-'] {
         will-change: opacity;
       }
     </style>

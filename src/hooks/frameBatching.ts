@@ -3,20 +3,29 @@ import type { StoreApi } from 'zustand';
 export type ReadonlyStore<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
 
 /**
- * Returns a view of `store` that notifies at most once a frame. Each finger of a chord arrives as its own
- * event; without this, the later notes would wait for the renders of the earlier ones.
+ * Returns a view of `store` that reports the first change at once and any further ones once a frame. Each
+ * finger of a chord arrives as its own event, and its note must not wait for one render per earlier finger.
  */
 export function batchByFrame<State>(store: StoreApi<State>): ReadonlyStore<State> {
   const listeners = new Set<(state: State, previousState: State) => void>();
-  let isScheduled = false;
+  let reportedState = store.getState();
+  let isFramePending = false;
 
-  store.subscribe((_state, previousState) => {
-    if (isScheduled) return;
-    isScheduled = true;
+  function reportChange() {
+    const previousState = reportedState;
+    reportedState = store.getState();
+    if (reportedState !== previousState)
+      listeners.forEach((listener) => listener(reportedState, previousState));
+  }
+
+  store.subscribe(() => {
+    if (isFramePending) return;
+    isFramePending = true;
     requestAnimationFrame(() => {
-      isScheduled = false;
-      listeners.forEach((listener) => listener(store.getState(), previousState));
+      isFramePending = false;
+      reportChange();
     });
+    reportChange();
   });
 
   return {

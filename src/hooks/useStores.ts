@@ -3,15 +3,14 @@ import { useStore } from 'zustand';
 import type { Settings } from '../domain/settings/settings';
 import type { Stores } from '../store/createStores';
 import { batchByFrame, type ReadonlyStore } from './frameBatching';
+import { createLightLevelsStore } from './lightLevels';
 
 /** Adds per-frame views of the stores that change with every note. */
 export function createStoresContextValue(stores: Stores) {
-  return {
-    ...stores,
-    keyboardView: batchByFrame(stores.keyboard),
-    sequencerView: batchByFrame(stores.sequencer),
-    guideView: batchByFrame(stores.guide),
-  };
+  const keyboardView = batchByFrame(stores.keyboard);
+  const sequencerView = batchByFrame(stores.sequencer);
+  const lightLevels = createLightLevelsStore(keyboardView, sequencerView, stores.settings);
+  return { ...stores, keyboardView, sequencerView, guideView: batchByFrame(stores.guide), lightLevels };
 }
 
 type StoresContextValue = ReturnType<typeof createStoresContextValue>;

@@ -54,18 +54,3 @@ export function createAudioStore(engine: AudioEngine, settingsStore: SettingsSto
 
   return store;
 }
-
-/** Lets an action wait for the audio clock. Each wait supersedes the earlier ones, and so does `cancelWait`. */
-export function createAudioWaiter(audio: AudioStore) {
-  let waitCount = 0;
-  return {
-    /** Resolves to whether the action should go ahead. */
-    async waitForAudio(): Promise<boolean> {
-      const waitId = ++waitCount;
-      return (await audio.getState().startAudio()) && waitId === waitCount;
-    },
-    cancelWait(): void {
-      waitCount += 1;
-    },
-  };
-}

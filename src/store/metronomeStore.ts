@@ -7,7 +7,8 @@ import {
   type LookaheadScheduler,
   type SchedulerTask,
 } from '../services/scheduling/lookaheadScheduler';
-import { createAudioWaiter, type AudioStore } from './audioStore';
+import type { AudioStore } from './audioStore';
+import { createAudioWaiter } from './audioWaiter';
 import type { SettingsStore } from './settingsStore';
 
 export interface MetronomeState {
@@ -36,7 +37,7 @@ export function createMetronomeStore({ engine, scheduler, settings, audio }: Dep
   let queuedClicks: Click[] = [];
   let previousClick: Click | undefined;
   let tapTimesMs: number[] = [];
-  const { waitForAudio, cancelWait } = createAudioWaiter(audio);
+  const { runWithAudio, cancelWait } = createAudioWaiter(audio);
 
   const scheduleClicks: SchedulerTask = (now, horizon) => {
     const result = takeClicks(nextClick, settings.getState().settings, horizon);
@@ -57,9 +58,10 @@ export function createMetronomeStore({ engine, scheduler, settings, audio }: Dep
 
     async toggleMetronome() {
       if (get().isRunning) return get().stopMetronome();
-      if (!(await waitForAudio())) return;
-      set({ isRunning: true });
-      get().restartBar(engine.now() + START_DELAY_SECONDS);
+      await runWithAudio(() => {
+        set({ isRunning: true });
+        get().restartBar(engine.now() + START_DELAY_SECONDS);
+      });
     },
 
     stopMetronome() {

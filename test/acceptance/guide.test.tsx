@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { createFakeServices, createStorageWithSettings } from '../fakes/fakeServices';
 import { advanceTime, holdKeys, pressButton, renderApp, restartApp } from '../setup/renderApp';
 
@@ -55,7 +56,8 @@ it.each([
 ])('shows the mouse button for keys %j in the %s pose', async (keyIndices, expectedPose) => {
   await renderApp();
   holdKeys(...keyIndices);
-  expect(screen.getByTestId(`portrait-${expectedPose}`)).toHaveStyle({ opacity: 1 });
+  await advanceTime(20);
+  expect(getAnimatedStyle(screen.getByTestId(`light-portrait-${expectedPose}`)).opacity).toBe(1);
 });
 
 describe('Settings', () => {

@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import { colors } from '../../src/theme/tokens';
 import { advanceTime, pressButton, renderApp } from '../setup/renderApp';
 
 async function renderSheet() {
@@ -63,7 +65,9 @@ it('keeps running after the sheet closes', async () => {
   await pressButton('metronome-start');
   await pressButton('metronome-close');
   await advanceTime(800);
-  expect(screen.getByTestId('beat-2', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(
+    getAnimatedStyle(screen.getByTestId('beat-2', { includeHiddenElements: true })).backgroundColor,
+  ).toBe(colors.accent);
 });
 
 it("closes only the sheet on Android's Back", async () => {

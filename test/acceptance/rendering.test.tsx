@@ -14,14 +14,8 @@ function findRerenderedTestIds(action) {
     .map(([testId]) => testId);
 }
 
-it('renders only the pressed key, its lights and the display on a key press', async () => {
+it('renders only the pressed key and the display on a key press', async () => {
   await renderApp();
   holdKeys(0);
-  expect(findRerenderedTestIds(() => holdKeys(7)).sort()).toEqual([
-    'chord-detail',
-    'chord-label',
-    'key-7',
-    'petal-7',
-    'pipe-7',
-  ]);
+  expect(findRerenderedTestIds(() => holdKeys(7)).sort()).toEqual(['chord-detail', 'chord-label', 'key-7']);
 });

@@ -3,13 +3,13 @@ import { WINDOW_SIZES } from './windowSizes';
 
 const PHONE = { ...GUIDE_COMPLETED, size: WINDOW_SIZES.phone };
 
-/** Plays the loaded recording and returns the keys in the order in which their pipes light. */
+/** Plays the loaded recording and returns the keys in the order in which they light. */
 async function listPlayedKeys(app) {
   await app.page.evaluate(() => {
     window.litKeys = new Set();
     new MutationObserver((mutations) => {
       for (const { target } of mutations) {
-        const [, keyIndex] = /^pipe-(\d+)$/.exec(target.dataset.testid) ?? [];
+        const [, keyIndex] = /^light-key-(\d+)$/.exec(target.dataset.testid) ?? [];
         if (keyIndex && Number(target.style.opacity) > 0) window.litKeys.add(Number(keyIndex));
       }
     }).observe(document.body, { subtree: true, attributeFilter: ['style'] });

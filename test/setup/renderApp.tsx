@@ -14,12 +14,9 @@ export function setWindowSize(width, height) {
 }
 
 /** Renders the whole app on fakes. By default the player has finished the guide. */
-export async function renderApp(
-  services = createFakeServices(createStorageWithSettings()),
-  wrapper = undefined,
-) {
+export async function renderApp(services = createFakeServices(createStorageWithSettings()), children = null) {
   setWindowSize(1180, 820);
-  render(<App services={services} />, { wrapper });
+  render(<App services={services}>{children}</App>);
   await advanceTime(0);
   return services;
 }

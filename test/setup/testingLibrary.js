@@ -1,4 +1,5 @@
 const { configure } = require('@testing-library/react-native');
+const { format } = require('node:util');
 const { View } = require('react-native');
 
 // The first render is slow while the transform cache is cold.
@@ -6,6 +7,11 @@ configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(() => {
   jest.useFakeTimers();
+  for (const level of ['error', 'warn']) {
+    jest.spyOn(console, level).mockImplementation((...parts) => {
+      throw new Error(`unexpected console.${level}: ${format(...parts)}`);
+    });
+  }
 });
 
 // The preset's mock never calls back.

@@ -1,44 +1,49 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { createRange } from '../../domain/math';
-import { useKeyframes } from '../../hooks/useKeyframes';
-import { useMetronomeStore, useSetting } from '../../hooks/useStores';
+import { useSetting, useStores } from '../../hooks/useStores';
 import { colors } from '../../theme/tokens';
 
-const FLASH = { from: { transform: [{ scale: 1.6 }] } };
-const FLASH_DURATION_MS = 180;
+const FLASH_SCALE = 1.6;
+const FLASH_DURATION_MS = 150;
 
-/** One dot per beat. The accented first beat is a diamond, so colour is not the only signal. */
-export function BeatDots({ size, gap }: { size: number; gap: number }) {
-  const beatsPerBar = useSetting('beatsPerBar');
-  const currentClick = useMetronomeStore((state) => state.currentClick);
-  const flashStyle = useKeyframes(FLASH, FLASH_DURATION_MS, 1);
-  const renderDot = (beatIndex: number, backgroundColor: string) => (
-    <View
-      key={beatIndex}
-      style={{
-        width: size,
-        height: size,
-        borderRadius: beatIndex === 0 ? size / 7 : size / 2,
-        backgroundColor,
-        transform: [{ rotate: '45deg' }],
-      }}
-    />
+/** Lit from its click until the next one. The accented first beat is a diamond, so colour is not the only signal. */
+function BeatDot({ beatIndex, size }: { beatIndex: number; size: number }) {
+  const { metronome } = useStores();
+  const isLit = useSharedValue(metronome.getState().currentClick?.beatIndex === beatIndex);
+  const scale = useSharedValue(1);
+
+  useEffect(
+    () =>
+      metronome.subscribe(({ currentClick }, previousState) => {
+        const isCurrent = currentClick?.beatIndex === beatIndex;
+        isLit.set(isCurrent);
+        if (!isCurrent || currentClick === previousState.currentClick) return;
+        scale.set(FLASH_SCALE);
+        scale.set(withTiming(1, { duration: FLASH_DURATION_MS }));
+      }),
+    [metronome, beatIndex, isLit, scale],
   );
 
+  const flashStyle = useAnimatedStyle(() => ({
+    backgroundColor: isLit.get() ? colors.accent : colors.inactive,
+    transform: [{ rotate: '45deg' }, { scale: scale.get() }],
+  }));
+  return (
+    <Animated.View
+      testID={`beat-${beatIndex + 1}`}
+      style={[{ width: size, height: size, borderRadius: size / (beatIndex === 0 ? 7 : 2) }, flashStyle]}
+    />
+  );
+}
+
+export function BeatDots({ size, gap }: { size: number; gap: number }) {
   return (
     <View aria-hidden style={{ flexDirection: 'row', gap }}>
-      {createRange(beatsPerBar).map((beatIndex) => renderDot(beatIndex, colors.inactive))}
-      {currentClick && currentClick.beatIndex < beatsPerBar && (
-        // The key restarts the flash on each click, also with one beat per bar.
-        <Animated.View
-          key={currentClick.time}
-          testID={`beat-${currentClick.beatIndex + 1}`}
-          style={[{ position: 'absolute', left: currentClick.beatIndex * (size + gap) }, flashStyle]}
-        >
-          {renderDot(currentClick.beatIndex, colors.accent)}
-        </Animated.View>
-      )}
+      {createRange(useSetting('beatsPerBar')).map((beatIndex) => (
+        <BeatDot key={beatIndex} beatIndex={beatIndex} size={size} />
+      ))}
     </View>
   );
 }

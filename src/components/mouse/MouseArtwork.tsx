@@ -39,7 +39,7 @@ const ARMS: Record<MousePose, readonly Arm[]> = {
 function MouseBody({ pose }: { pose: MousePose }) {
   return (
     <>
-      <Ellipse cx={110} cy={220} rx={56} ry={7} fill={colors.black} opacity={0.28} />
+      <Ellipse cx={110} cy={220} rx={56} ry={7} fill={colors.black} fillOpacity={0.28} />
       <Path
         d="M78 203C44 214 16 204 20 180C23 163 44 166 39 180"
         stroke={MOUSE_COLORS.skin}
@@ -70,7 +70,7 @@ function MouseBody({ pose }: { pose: MousePose }) {
       <Path
         d="M134 134c10 24 17 50 19 72q-9 3 -19 4.5q2 -42 -10 -76.5z"
         fill={MOUSE_COLORS.sleeve}
-        opacity={0.45}
+        fillOpacity={0.45}
       />
       {[164, 179, 194].map((y) => (
         <Circle key={y} cx={110} cy={y} r={3.4} fill={colors.accent} />
@@ -109,7 +109,7 @@ function OpenEyes() {
     <G key={x}>
       <Ellipse cx={x} cy={88} rx={7.5} ry={9.5} fill={MOUSE_COLORS.ink} />
       <Circle cx={x + 2.5} cy={84} r={3} fill={colors.white} />
-      <Circle cx={x - 2.5} cy={92} r={1.3} fill={colors.white} opacity={0.7} />
+      <Circle cx={x - 2.5} cy={92} r={1.3} fill={colors.white} fillOpacity={0.7} />
     </G>
   ));
 }
@@ -135,7 +135,7 @@ function MouseHead({ pose }: { pose: MousePose }) {
       <Path d="M104 45q-4 -12 4 -16q-1 7 3 10q2 -8 10 -8q-5 6 -3 14z" fill={MOUSE_COLORS.fur} />
       <Ellipse cx={110} cy={112} rx={27} ry={20} fill={MOUSE_COLORS.muzzle} />
       {[73, 147].map((x) => (
-        <Ellipse key={x} cx={x} cy={106} rx={9} ry={6} fill={MOUSE_COLORS.skin} opacity={0.65} />
+        <Ellipse key={x} cx={x} cy={106} rx={9} ry={6} fill={MOUSE_COLORS.skin} fillOpacity={0.65} />
       ))}
       {hasOpenEyes(pose) ? <OpenEyes /> : <ShutEyes bend={pose === 'cheer' ? -11 : 8} />}
       {pose === 'listen' ? (
@@ -161,7 +161,7 @@ function MouseHead({ pose }: { pose: MousePose }) {
         stroke={colors.bubble}
         strokeWidth={1.5}
         strokeLinecap="round"
-        opacity={0.85}
+        strokeOpacity={0.85}
       />
     </>
   );

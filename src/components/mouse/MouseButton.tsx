@@ -1,35 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-import { analyzeNotes } from '../../domain/music/analyzeNotes';
-import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
+import { StyleSheet } from 'react-native';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
-import { useKeyboardStore, useSequencerStore } from '../../hooks/useStores';
 import { TouchButton } from '../common/TouchButton';
+import { Light } from '../organ/Light';
 import { MouseArtwork } from './MouseArtwork';
 
+/** In the order of the `portrait` light levels. */
 const POSES = ['wave', 'listen', 'cheer'] as const;
-
-/** All poses stay mounted, so a key press changes opacities and draws nothing. */
-function ReactingPortrait() {
-  const heldPose = useKeyboardStore(({ heldNotes }) =>
-    heldNotes.size === 0
-      ? null
-      : analyzeNotes(heldNotes, DEFAULT_SETTINGS).kind === 'chord'
-        ? 'cheer'
-        : 'listen',
-  );
-  const isSequencePlaying = useSequencerStore((state) => state.isPlaying);
-  const currentPose = heldPose ?? (isSequencePlaying ? 'listen' : 'wave');
-  return POSES.map((pose) => (
-    <View
-      key={pose}
-      testID={`portrait-${pose}`}
-      collapsable={false}
-      style={[StyleSheet.absoluteFill, { opacity: pose === currentPose ? 1 : 0 }]}
-    >
-      <MouseArtwork pose={pose} isPortrait />
-    </View>
-  ));
-}
 
 /** Pip listens while notes sound and cheers at a named chord. */
 export function MouseButton({
@@ -50,7 +26,17 @@ export function MouseButton({
       className="overflow-hidden rounded-full border border-accent bg-control"
       style={{ width: size, height: size }}
     >
-      <ReactingPortrait />
+      {POSES.map((pose, index) => (
+        <Light
+          key={pose}
+          testID={`light-portrait-${pose}`}
+          group="portrait"
+          index={index}
+          style={StyleSheet.absoluteFill}
+        >
+          <MouseArtwork pose={pose} isPortrait />
+        </Light>
+      ))}
     </TouchButton>
   );
 }

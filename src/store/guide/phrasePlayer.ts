@@ -1,24 +1,24 @@
 import { createPhraseEvents, type Phrase } from '../../domain/guide/phrase';
 import { DEMONSTRATION_LAYER } from '../../services/audio/AudioEngine';
 import { START_DELAY_SECONDS } from '../../services/scheduling/lookaheadScheduler';
-import { createAudioWaiter } from '../audioStore';
+import { createAudioWaiter } from '../audioWaiter';
 import type { GuideDependencies } from './GuideDependencies';
 
 /** Plays Pip's phrases through the sequencer, so they never reach the goal as keyboard events. */
 export function createPhrasePlayer({ engine, settings, audio, sequencer, transport }: GuideDependencies) {
-  const { waitForAudio, cancelWait } = createAudioWaiter(audio);
+  const { runWithAudio, cancelWait } = createAudioWaiter(audio);
   return {
-    async playPhrase(phrase: Phrase) {
-      if (!(await waitForAudio())) return;
-      // The sequencer plays one sequence at a time, and the player's own music comes first.
-      if (transport.getState().recState !== 'idle') return;
-      sequencer.getState().playSequence({
-        tracks: [createPhraseEvents(phrase, settings.getState().settings, DEMONSTRATION_LAYER)],
-        originTime: engine.now() + START_DELAY_SECONDS,
-        startMs: 0,
-        endMs: phrase.beats.length * phrase.beatMs,
-      });
-    },
+    playPhrase: (phrase: Phrase) =>
+      runWithAudio(() => {
+        // The sequencer plays one sequence at a time, and the player's own music comes first.
+        if (transport.getState().recState !== 'idle') return;
+        sequencer.getState().playSequence({
+          tracks: [createPhraseEvents(phrase, settings.getState().settings, DEMONSTRATION_LAYER)],
+          originTime: engine.now() + START_DELAY_SECONDS,
+          startMs: 0,
+          endMs: phrase.beats.length * phrase.beatMs,
+        });
+      }),
 
     stopPhrase() {
       cancelWait();

@@ -7,7 +7,7 @@ import {
 } from '../../domain/recording/recording';
 import type { RecState, TransportEvent } from '../../domain/recording/transportEvent';
 import { START_DELAY_SECONDS, type SchedulerTask } from '../../services/scheduling/lookaheadScheduler';
-import { createAudioWaiter } from '../audioStore';
+import { createAudioWaiter } from '../audioWaiter';
 import { createEmitter, type Emitter } from '../createEmitter';
 import { startRecordingSession, type RecordingSession } from './recordingSession';
 import type { TransportDependencies } from './TransportDependencies';
@@ -47,7 +47,7 @@ export function createTransportStore(dependencies: TransportDependencies): Trans
   /** The audio-clock time of position 0. */
   let originTime = 0;
   let session: RecordingSession | undefined;
-  const { waitForAudio, cancelWait } = createAudioWaiter(audio);
+  const { runWithAudio, cancelWait } = createAudioWaiter(audio);
   /** A load that is still reading is superseded by another load, an unload, or the start of the clock. */
   let loadCount = 0;
 
@@ -90,6 +90,18 @@ export function createTransportStore(dependencies: TransportDependencies): Trans
       else scheduler.addTask(updatePosition);
     }
 
+    function beginRecording() {
+      const { recState, loadedRecording } = get();
+      if (recState === 'idle') startClock(0);
+      session = startRecordingSession(dependencies, loadedRecording, getPositionMs);
+      enterState(loadedRecording ? 'overdubbing' : 'recording');
+    }
+
+    function beginPlayback() {
+      startClock(get().positionMs);
+      enterState('playing');
+    }
+
     function stopAtPosition(positionMs: number) {
       cancelWait();
       const { recState } = get();
@@ -117,19 +129,12 @@ export function createTransportStore(dependencies: TransportDependencies): Trans
         if (layerCount >= MAX_LAYER_COUNT) return set({ isLayerLimitShown: true });
         if (layerCount === 0 && library.getState().recordings.length >= MAX_RECORDING_COUNT)
           return notify({ type: 'libraryFull' });
-        if (!(await waitForAudio())) return;
-
-        const { recState, loadedRecording } = get();
-        if (recState === 'idle') startClock(0);
-        session = startRecordingSession(dependencies, loadedRecording, getPositionMs);
-        enterState(loadedRecording ? 'overdubbing' : 'recording');
+        await runWithAudio(beginRecording);
       },
 
       async togglePlayback() {
         if (get().recState !== 'idle') return get().stopTransport();
-        if (!get().loadedRecording || !(await waitForAudio())) return;
-        startClock(get().positionMs);
-        enterState('playing');
+        if (get().loadedRecording) await runWithAudio(beginPlayback);
       },
 
       async loadRecording(id) {

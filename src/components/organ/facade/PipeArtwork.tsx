@@ -40,14 +40,14 @@ function PipeShape({ pipe: { width, height }, tinFill, goldFill, lightColor }: P
       <Path d={body} fill={tinFill} />
       {lightColor && (
         <>
-          <Path d={body} fill={lightColor} opacity={0.8} />
+          <Path d={body} fill={lightColor} fillOpacity={0.8} />
           <Rect
             x={-0.26 * width}
             y={-height}
             width={0.14 * width}
             height={0.69 * height}
             fill={colors.white}
-            opacity={0.55}
+            fillOpacity={0.55}
           />
         </>
       )}

@@ -1,24 +1,18 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { KEY_COUNT } from '../../../domain/keyboard/keyRange';
-import { useKeyActivity } from '../../../hooks/useKeyActivity';
 import { useLayout } from '../../../hooks/useLayout';
-import { ACTIVITY_OPACITIES } from '../activityOpacities';
-import { Glow } from './Glow';
+import { Light } from '../Light';
 import { getHaloSize, LitPipe, UnlitPipes } from './PipeArtwork';
 import { layOutPipes, type Pipe } from './pipeGeometry';
 
 function PipeLight({ pipe, facadeHeight }: { pipe: Pipe; facadeHeight: number }) {
-  const activity = useKeyActivity(pipe.keyIndex);
   const { width, height } = getHaloSize(pipe);
+  const frame = { left: pipe.centerX - width / 2, top: facadeHeight - height, width, height };
   return (
-    <Glow
-      testID={`pipe-${pipe.keyIndex}`}
-      opacity={ACTIVITY_OPACITIES[activity]}
-      frame={{ left: pipe.centerX - width / 2, top: facadeHeight - height, width, height }}
-    >
+    <Light testID={`light-pipe-${pipe.keyIndex}`} group="key" index={pipe.keyIndex} fades style={frame}>
       <LitPipe pipe={pipe} />
-    </Glow>
+    </Light>
   );
 }
 
@@ -28,7 +22,7 @@ export const PipeDisplay = memo(function PipeDisplay({ towerWidth }: { towerWidt
   const maxHeight = facade.height - facade.topBarY - facade.buttonSize - clearance;
   const pipes = layOutPipes(sidePadding + 2, width - sidePadding - 2, towerWidth, maxHeight);
   return (
-    <View aria-hidden className="absolute inset-0 overflow-hidden">
+    <View aria-hidden className="absolute inset-0 overflow-hidden" style={{ pointerEvents: 'none' }}>
       <UnlitPipes pipes={pipes} width={width} height={facade.height} />
       {pipes.slice(0, KEY_COUNT).map((pipe) => (
         <PipeLight key={pipe.keyIndex} pipe={pipe} facadeHeight={facade.height} />

@@ -2,21 +2,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { createRange } from '../../../domain/math';
 import { SEMITONES_PER_OCTAVE } from '../../../domain/music/pitch';
-import { useIsPitchClassHeld } from '../../../hooks/useKeyActivity';
-import { Glow } from './Glow';
+import { Light } from '../Light';
 import { getPetalFrame, LitPetal, UnlitRose } from './RoseArtwork';
-
-function PetalLight({ pitchClass, size }: { pitchClass: number; size: number }) {
-  return (
-    <Glow
-      testID={`petal-${pitchClass}`}
-      opacity={useIsPitchClassHeld(pitchClass) ? 1 : 0}
-      frame={getPetalFrame(pitchClass, size)}
-    >
-      <LitPetal pitchClass={pitchClass} />
-    </Glow>
-  );
-}
 
 /** The rose window: one petal per pitch class, lit while it is held. */
 export const PitchClassIndicator = memo(function PitchClassIndicator({ size }: { size: number }) {
@@ -24,7 +11,16 @@ export const PitchClassIndicator = memo(function PitchClassIndicator({ size }: {
     <View aria-hidden style={{ width: size, height: size, pointerEvents: 'none' }}>
       <UnlitRose size={size} />
       {createRange(SEMITONES_PER_OCTAVE).map((pitchClass) => (
-        <PetalLight key={pitchClass} pitchClass={pitchClass} size={size} />
+        <Light
+          key={pitchClass}
+          testID={`light-petal-${pitchClass}`}
+          group="pitchClass"
+          index={pitchClass}
+          fades
+          style={getPetalFrame(pitchClass, size)}
+        >
+          <LitPetal pitchClass={pitchClass} />
+        </Light>
       ))}
     </View>
   );

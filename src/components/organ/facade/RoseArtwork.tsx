@@ -26,7 +26,7 @@ function PetalShape({ pitchClass, isLit }: { pitchClass: number; isLit: boolean 
         stroke={FRAME_COLOR}
         strokeWidth={1.6}
       />
-      {isLit && <Path d="M0 -93Q-18 -85 -17 -70L-6 -34L0 -35z" fill={colors.white} opacity={0.24} />}
+      {isLit && <Path d="M0 -93Q-18 -85 -17 -70L-6 -34L0 -35z" fill={colors.white} fillOpacity={0.24} />}
       <Path d="M0 -35V-62M-16 -62Q0 -72 16 -62" stroke={LEAD_COLOR} strokeOpacity={0.5} fill="none" />
       <Circle
         cy={-77}
@@ -52,7 +52,7 @@ export const UnlitRose = memo(function UnlitRose({ size }: { size: number }) {
       {createRange(SEMITONES_PER_OCTAVE).map((pitchClass) => (
         <G key={pitchClass} transform={`rotate(${pitchClass * PETAL_DEGREES})`}>
           <PetalShape pitchClass={pitchClass} isLit={false} />
-          <Circle transform="rotate(15)" cy={-90} r={3.2} fill={colors.accent} opacity={0.4} />
+          <Circle transform="rotate(15)" cy={-90} r={3.2} fill={colors.accent} fillOpacity={0.4} />
         </G>
       ))}
       <Circle r={28} fill={GLASS_COLOR} stroke={colors.brass} strokeWidth={1.6} />

@@ -1,54 +1,71 @@
-import { memo, useMemo } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { KeyRectangle } from '../../../domain/keyboard/keyGeometry';
 import { getKeyMidi } from '../../../domain/keyboard/keyRange';
 import { getNoteName } from '../../../domain/music/noteNames';
 import { getOctaveNumber } from '../../../domain/music/pitch';
-import { useKeyActivity } from '../../../hooks/useKeyActivity';
-import { useSetting, useStores } from '../../../hooks/useStores';
+import { useKeyboardStore, useSetting, useStores } from '../../../hooks/useStores';
 import { applyOpacity, colors } from '../../../theme/tokens';
 import { createActivationProps } from '../../common/accessibilityActions';
-import { ACTIVITY_OPACITIES } from '../activityOpacities';
+import { Light } from '../Light';
 import { KeyArtwork } from './KeyArtwork';
 import { KeyLabel } from './KeyLabel';
 
 const styles = StyleSheet.create({
+  key: { position: 'absolute' },
   blackKey: { zIndex: 1, borderRadius: 6, boxShadow: `1px 3px 5px ${applyOpacity(colors.black, 0.45)}` },
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });
 
-export const Key = memo(function Key({ rectangle }: { rectangle: KeyRectangle }) {
+/** The only part of a key that renders when it is pressed. */
+function KeyButton({
+  rectangle,
+  label,
+  children,
+}: {
+  rectangle: KeyRectangle;
+  label: string;
+  children: ReactNode;
+}) {
   const { keyIndex, isBlack, x, y, width, height } = rectangle;
-  const { keyboard } = useStores();
-  const activity = useKeyActivity(keyIndex);
-  const naming = useSetting('noteNaming');
-  const midi = getKeyMidi(keyIndex, useSetting('octaveOffset'));
-
-  const staticProps = useMemo(
-    () => ({
-      ...createActivationProps(() => keyboard.getState().tapKey(keyIndex)),
-      style: [{ position: 'absolute' as const, left: x, top: y, width, height }, isBlack && styles.blackKey],
-    }),
-    [keyboard, keyIndex, isBlack, x, y, width, height],
-  );
-
+  const { tapKey } = useStores().keyboard.getState();
+  const isHeld = useKeyboardStore((state) => state.heldKeyIndices.has(keyIndex));
+  const activationProps = useMemo(() => createActivationProps(() => tapKey(keyIndex)), [tapKey, keyIndex]);
   return (
     <View
       testID={`key-${keyIndex}`}
       role="button"
-      aria-label={`${getNoteName(midi, naming).replace('#', ' sharp')} ${getOctaveNumber(midi)}`}
-      aria-selected={activity === 'held'}
-      {...staticProps}
+      aria-label={label}
+      aria-selected={isHeld}
+      {...activationProps}
+      style={[styles.key, isBlack && styles.blackKey, { left: x, top: y, width, height }]}
     >
-      <View style={styles.layer}>
-        <KeyArtwork rectangle={rectangle} isPressed={false} />
-      </View>
-      <View collapsable={false} style={[styles.layer, { opacity: ACTIVITY_OPACITIES[activity] }]}>
-        <KeyArtwork rectangle={rectangle} isPressed />
-      </View>
-      {!isBlack && (
-        <KeyLabel rectangle={rectangle} midi={midi} naming={naming} isPressed={activity === 'held'} />
-      )}
+      {children}
     </View>
+  );
+}
+
+export const Key = memo(function Key({ rectangle }: { rectangle: KeyRectangle }) {
+  const { keyIndex, isBlack } = rectangle;
+  const naming = useSetting('noteNaming');
+  const midi = getKeyMidi(keyIndex, useSetting('octaveOffset'));
+  const renderFace = (isPressed: boolean) => (
+    <>
+      <KeyArtwork rectangle={rectangle} isPressed={isPressed} />
+      {!isBlack && <KeyLabel rectangle={rectangle} midi={midi} naming={naming} isPressed={isPressed} />}
+    </>
+  );
+
+  return (
+    <KeyButton
+      rectangle={rectangle}
+      label={`${getNoteName(midi, naming).replace('#', ' sharp')} ${getOctaveNumber(midi)}`}
+    >
+      <View aria-hidden style={{ pointerEvents: 'none' }}>
+        {renderFace(false)}
+        <Light testID={`light-key-${keyIndex}`} group="key" index={keyIndex} style={StyleSheet.absoluteFill}>
+          {renderFace(true)}
+        </Light>
+      </View>
+    </KeyButton>
   );
 });

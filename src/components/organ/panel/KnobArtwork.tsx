@@ -35,9 +35,9 @@ export function KnobBase({ detentIndex }: { detentIndex: number }) {
           fill={index === detentIndex ? colors.accentLight : colors.brass}
         />
       ))}
-      <Circle cy={3} r={40} fill={colors.black} opacity={0.42} />
+      <Circle cy={3} r={40} fill={colors.black} fillOpacity={0.42} />
       <Circle r={37} fill={oakFill} />
-      <Circle r={37} fill="#3A1D0A" opacity={0.34} />
+      <Circle r={37} fill="#3A1D0A" fillOpacity={0.34} />
       <Circle r={29.5} fill={oakFill} stroke={colors.accentLight} strokeOpacity={0.45} />
     </Svg>
   );
@@ -65,7 +65,7 @@ export const KnobFace = memo(function KnobFace() {
             cy={-37.5}
             r={3.4}
             fill={colors.recess}
-            opacity={0.55}
+            fillOpacity={0.55}
           />
         ))}
       </G>

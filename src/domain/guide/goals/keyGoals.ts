@@ -13,10 +13,7 @@ function describeWrongNote(playedMidi: number, expectedKeyIndex: number): string
 export function createAnyNoteRule(): GoalRule {
   return {
     reduceEvent: (_progress, event) => (event.type === 'noteOn' ? reachGoal(event) : {}),
-    getCue: () => ({
-      keyIndices: [MIDDLE_KEY_INDEX],
-      paw: { motion: 'tap', keyIndices: [MIDDLE_KEY_INDEX] },
-    }),
+    getCue: () => ({ ...createKeyCue(MIDDLE_KEY_INDEX), control: 'keyboard' }),
   };
 }
 
