@@ -1,16 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppStatus, Device } from '../services/device/Device';
 import type { Services } from '../services/Services';
-import type { AudioStore } from './audioStore';
-import type { KeyboardStore } from './keyboardStore';
-import type { LibraryStore } from './libraryStore';
-import type { MetronomeStore } from './metronomeStore';
 import type { Notify } from './notices';
-import type { SequencerStore } from './sequencerStore';
-import type { SettingsStore } from './settingsStore';
+import type { OrganStores } from './OrganStores';
 import type { TransportStore } from './transport/transportStore';
 
-export interface LifecycleState {
+interface LifecycleState {
   isInForeground: boolean;
   /** Whether a screen with keys has the focus. */
   isInstrumentFocused: boolean;
@@ -26,13 +21,7 @@ export interface LifecycleState {
   subscribeToBackPress: Device['subscribeToBackPress'];
 }
 
-interface Dependencies {
-  settings: SettingsStore;
-  audio: AudioStore;
-  keyboard: KeyboardStore;
-  sequencer: SequencerStore;
-  metronome: MetronomeStore;
-  library: LibraryStore;
+interface Dependencies extends OrganStores {
   transport: TransportStore;
   notify: Notify;
 }

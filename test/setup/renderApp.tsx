@@ -4,8 +4,10 @@ import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { App } from '../../App';
 import { createKeyGeometry, getKeyTouchPoint } from '../../src/domain/keyboard/keyGeometry';
+import { calculateLayout } from '../../src/theme/layout';
 import { createFakeServices, createStorageWithSettings } from '../fakes/fakeServices';
 
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const TOUCH_EVENT_TYPES = { down: 1, move: 2, up: 3, cancel: 4 };
 
 export function setWindowSize(width, height) {
@@ -34,8 +36,13 @@ export function advanceTime(durationMs) {
 
 /** `fireGestureHandler` has no touch events, so this emits what the native module does. */
 export function emitTouches(type, touches) {
-  const { width, height } = screen.getByTestId('keyboard', { includeHiddenElements: true }).props.style;
-  const { keys } = createKeyGeometry(width, height, 1);
+  const windowSize = Dimensions.get('window');
+  const { width, height, rowCount } = calculateLayout(
+    windowSize.width,
+    windowSize.height,
+    NO_INSETS,
+  ).keyboard;
+  const { keys } = createKeyGeometry(width, height, rowCount);
   const changedTouches = touches.map(({ id, keyIndex = 0, ...point }) => ({
     id,
     ...getKeyTouchPoint(keys[keyIndex]),

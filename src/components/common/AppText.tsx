@@ -9,7 +9,7 @@ const IOS_CENTERING_OFFSET = (1.4 - LINE_HEIGHT_RATIO) / 2;
 /** The largest factor by which the system's text size may enlarge text in this subtree. */
 export const FontScaleLimit = createContext(1.5);
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   size: number;
   weight?: keyof typeof fonts;
   color?: string;

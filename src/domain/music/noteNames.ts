@@ -4,7 +4,7 @@ export const NOTE_NAMINGS = ['letter', 'solfege'] as const;
 export type NoteNaming = (typeof NOTE_NAMINGS)[number];
 
 /** A staff degree (0 = C .. 6 = B) and its alteration in semitones. */
-export interface Spelling {
+interface Spelling {
   degree: number;
   alteration: number;
 }
