@@ -22,7 +22,7 @@ export function ToastCard({
   const shownAction = action?.needsInstrument && !isInstrumentFocused ? undefined : action;
   useAnnouncement(detail ? `${title}. ${detail}` : title, false);
   return (
-    <FontScaleLimit value={1.3}>
+    <FontScaleLimit value={isInstrumentFocused ? 1 : 1.3}>
       <View
         testID="toast"
         // Otherwise the library's PanResponder takes the touch, which cancels the button's gesture on Android.
