@@ -1,16 +1,26 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
+import { createDoubleTapFilter } from '../domain/doubleTap';
 import type { Settings } from '../domain/settings/settings';
 import type { Stores } from '../store/createStores';
 import { batchByFrame, type ReadonlyStore } from './frameBatching';
 import { createLightLevelsStore } from './lightLevels';
 
-/** Adds per-frame views of the stores that change with every note. */
+/** Adds what only the views need, such as per-frame views of the stores that change with every note. */
 export function createStoresContextValue(stores: Stores) {
   const keyboardView = batchByFrame(stores.keyboard);
   const sequencerView = batchByFrame(stores.sequencer);
+  const doubleTapFilter = createDoubleTapFilter(() => performance.now());
+  stores.keyboard.subscribe(doubleTapFilter.forgetTap);
   const lightLevels = createLightLevelsStore(keyboardView, sequencerView, stores.settings);
-  return { ...stores, keyboardView, sequencerView, guideView: batchByFrame(stores.guide), lightLevels };
+  return {
+    ...stores,
+    keyboardView,
+    sequencerView,
+    guideView: batchByFrame(stores.guide),
+    lightLevels,
+    doubleTapFilter,
+  };
 }
 
 type StoresContextValue = ReturnType<typeof createStoresContextValue>;
@@ -45,4 +55,8 @@ export function useSetting<Name extends keyof Settings>(name: Name): Settings[Na
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   return useSettingsStore((state) => state.updateSettings);
+}
+
+export function useIsGuideActive(): boolean {
+  return useGuideStore((state) => state.status === 'active');
 }

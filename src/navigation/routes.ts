@@ -1,10 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-type InstrumentParameters = { isOpenedByTap: boolean } | undefined;
-
 export type RouteParameters = {
-  Organ: InstrumentParameters;
-  Guide: InstrumentParameters;
+  Organ: undefined;
+  Guide: undefined;
   Recordings: undefined;
   Settings: undefined;
 };

@@ -5,18 +5,11 @@ import { Instrument } from '../components/organ/Instrument';
 import { useGuideSession } from '../hooks/useGuideSession';
 import type { ScreenProps } from '../navigation/routes';
 
-export function GuideScreen({ navigation, route }: ScreenProps<'Guide'>) {
-  useGuideSession(useCallback(() => navigation.replace('Organ', { isOpenedByTap: true }), [navigation]));
+export function GuideScreen({ navigation }: ScreenProps<'Guide'>) {
+  useGuideSession(useCallback(() => navigation.replace('Organ'), [navigation]));
   return (
     <Instrument>
-      <GuideFacade
-        buttons={
-          <GuideButtons
-            isOpenedByTap={route.params?.isOpenedByTap ?? false}
-            onOpenSettings={() => navigation.navigate('Settings')}
-          />
-        }
-      />
+      <GuideFacade buttons={<GuideButtons onOpenSettings={() => navigation.navigate('Settings')} />} />
     </Instrument>
   );
 }

@@ -10,7 +10,7 @@ import { useLayout } from '../hooks/useLayout';
 import { useStores } from '../hooks/useStores';
 import type { ScreenProps } from '../navigation/routes';
 
-export function OrganScreen({ navigation, route }: ScreenProps<'Organ'>) {
+export function OrganScreen({ navigation }: ScreenProps<'Organ'>) {
   const layout = useLayout();
   const { transport } = useStores();
   useBackPress(() => {
@@ -18,7 +18,7 @@ export function OrganScreen({ navigation, route }: ScreenProps<'Organ'>) {
     return false;
   });
   // The guide replaces this screen, so that only one keyboard is ever mounted.
-  const openGuide = () => navigation.reset({ routes: [{ name: 'Guide', params: { isOpenedByTap: true } }] });
+  const openGuide = () => navigation.reset({ routes: [{ name: 'Guide' }] });
   return (
     <Instrument>
       <TopBar>
@@ -27,7 +27,7 @@ export function OrganScreen({ navigation, route }: ScreenProps<'Organ'>) {
         <RecordingsButton onPress={() => navigation.navigate('Recordings')} />
         <MouseButton
           size={layout.facade.buttonSize}
-          isOpenedByTap={route.params?.isOpenedByTap ?? false}
+
           onPress={openGuide}
         />
       </TopBar>

@@ -25,6 +25,7 @@ export interface Layout {
 
 const NARROW_WIDTH = 640;
 const SHORT_HEIGHT = 600;
+const MIN_TWO_ROW_HEIGHT = 220;
 const PANEL_HEIGHTS: Record<PanelVariant, number> = { wide: 128, compact: 70, stacked: 140 };
 
 export function calculateLayout(width: number, height: number, insets: EdgeInsets): Layout {
@@ -33,7 +34,7 @@ export function calculateLayout(width: number, height: number, insets: EdgeInset
   const isWide = !isShort && width >= 940;
   const sidePadding = Math.max(insets.left, insets.right) + (isWide ? 24 : 8);
   const contentWidth = width - 2 * sidePadding;
-  const variant = isWide ? 'wide' : contentWidth >= 600 ? 'compact' : 'stacked';
+  const variant = isWide ? 'wide' : contentWidth >= (isShort ? 520 : 620) ? 'compact' : 'stacked';
 
   const flexibleHeight = height - insets.top - insets.bottom - PANEL_HEIGHTS[variant];
   const keyboardHeight = Math.round(
@@ -62,7 +63,7 @@ export function calculateLayout(width: number, height: number, insets: EdgeInset
     keyboard: {
       width: width - insets.left - insets.right,
       height: keyboardHeight,
-      rowCount: isNarrow ? 2 : 1,
+      rowCount: isNarrow && keyboardHeight >= MIN_TWO_ROW_HEIGHT ? 2 : 1,
     },
   };
 }

@@ -2,6 +2,11 @@ import { MIN_FONT_SIZE } from './tokens';
 
 export const LINE_HEIGHT_RATIO = 1.25;
 
+interface TextBox {
+  width: number;
+  height: number;
+}
+
 /** Upper estimates of Poppins Bold advance widths, in em. */
 function estimateCharacterWidth(character: string): number {
   if (character === ' ') return 0.25;
@@ -36,7 +41,7 @@ function countLines(wordWidths: readonly number[], maxWidth: number): number {
  */
 export function fitText(
   text: string,
-  box: { width: number; height: number },
+  box: TextBox,
   maxFontSize: number,
 ): { fontSize: number; height: number } {
   const paragraphs = text
@@ -50,4 +55,13 @@ export function fitText(
   let fontSize = Math.max(MIN_FONT_SIZE, Math.floor(maxFontSize));
   while (fontSize > MIN_FONT_SIZE && measureHeight(fontSize) > box.height) fontSize -= 1;
   return { fontSize, height: measureHeight(fontSize) };
+}
+
+/** Like `fitText`, but starts a new line after the match of `breakPattern` where that takes no more room. */
+export function fitTextWithBreak(text: string, breakPattern: RegExp, box: TextBox, maxFontSize: number) {
+  const brokenText = text.replace(breakPattern, '$&\n');
+  const flowing = fitText(text, box, maxFontSize);
+  const broken = fitText(brokenText, box, maxFontSize);
+  const isFree = broken.height <= flowing.height && broken.fontSize >= flowing.fontSize;
+  return isFree ? { ...broken, text: brokenText } : { ...flowing, text };
 }

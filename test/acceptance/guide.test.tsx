@@ -96,20 +96,9 @@ describe('Settings', () => {
   });
 });
 
-describe('a double tap', () => {
-  it('starts the metronome in the guide and leaves it running', async () => {
-    await renderGuideAt(11);
-    await pressButton('metronome-toggle');
-    await advanceTime(150);
-    await pressButton('metronome-toggle');
-    expect(screen.getByTestId('metronome-toggle')).toBeChecked();
-  });
-
-  it('on the mouse button opens the guide without skipping it', async () => {
-    await renderApp();
-    await pressButton('guide-button');
-    await advanceTime(150);
-    await pressButton('guide-skip');
-    expectStep(1);
-  });
+it('plays the demonstration when Pip is tapped', async () => {
+  const { audioEngine } = await renderGuideAt(0);
+  await pressButton('guide-mouse');
+  await advanceTime(100);
+  expect(audioEngine.getSoundingNotes()).toEqual([60]);
 });

@@ -14,6 +14,8 @@ export interface LaunchOptions {
 export class AppDriver {
   private readonly fingers = new Map<number, Point>();
 
+  private lastTapPoint: Point = { x: Infinity, y: Infinity };
+
   private constructor(
     readonly page: Page,
     readonly session: CDPSession,
@@ -95,13 +97,20 @@ export class AppDriver {
 
   /** Taps with a finger of its own, so held keys stay held. */
   async tap(target: string | Locator): Promise<void> {
-    const fingerId = 99;
     const locator = typeof target === 'string' ? this.get(target) : target;
-    const element = await locator.elementHandle();
-    await element?.waitForElementState('stable');
-    await element?.waitForElementState('enabled');
-    await this.placeFingers([[fingerId, await this.getPoint(locator)]]);
+    await (await locator.elementHandle())?.waitForElementState('stable');
+    const point = await this.getPoint(locator);
+    // The app would take two quick taps at one point for a double tap.
+    const isNearLastTap = Math.hypot(point.x - this.lastTapPoint.x, point.y - this.lastTapPoint.y) < 30;
+    if (isNearLastTap) await this.page.waitForTimeout(450);
+    await this.tapPoint(point);
+  }
+
+  async tapPoint(point: Point): Promise<void> {
+    const fingerId = 99;
+    await this.placeFingers([[fingerId, point]]);
     await this.liftFingers(fingerId);
+    this.lastTapPoint = point;
   }
 
   async tapAll(...testIds: string[]): Promise<void> {

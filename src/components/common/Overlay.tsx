@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackPress } from '../../hooks/useBackPress';
 import { useKeyframes } from '../../hooks/useKeyframes';
+import { useTapGesture } from '../../hooks/useTapGesture';
 import { applyOpacity, colors } from '../../theme/tokens';
 
 const FADE_IN = { from: { opacity: 0 } };
@@ -46,7 +47,7 @@ export function Overlay({ label, onDismiss, backdropOpacity = 0.66, style, child
       onAccessibilityEscape={onDismiss}
       style={[StyleSheet.absoluteFill, style, useKeyframes(FADE_IN, 140, 1)]}
     >
-      <GestureDetector gesture={Gesture.Tap().runOnJS(true).onStart(onDismiss)}>
+      <GestureDetector gesture={useTapGesture(onDismiss)}>
         <View
           testID="backdrop"
           collapsable={false}

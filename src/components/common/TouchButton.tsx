@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useTapGesture } from '../../hooks/useTapGesture';
 import { createActivationProps } from './accessibilityActions';
-
-const MAX_PRESS_DURATION_MS = 600_000;
-const MAX_PRESS_DISTANCE = 24;
 
 export interface TouchButtonProps extends ViewProps {
   /** The accessibility label. */
@@ -13,6 +11,8 @@ export interface TouchButtonProps extends ViewProps {
   /** Called when a finger lands on the button and when it leaves, whether or not that ends in a press. */
   onPressedChange?(isPressed: boolean): void;
   isDisabled?: boolean;
+  /** For a toggle that a child's double tap would undo. */
+  ignoresDoubleTap?: boolean;
 }
 
 /** The base of every button. It is a gesture because React Native's `Pressable` does not fire while keys are held. */
@@ -21,6 +21,7 @@ export function TouchButton({
   onPress,
   onPressedChange,
   isDisabled = false,
+  ignoresDoubleTap = false,
   style,
   ...props
 }: TouchButtonProps) {
@@ -32,13 +33,9 @@ export function TouchButton({
   const handlePress = () => {
     if (!isDisabled) onPress();
   };
-  const tap = Gesture.Tap()
-    .runOnJS(true)
+  const tap = useTapGesture(handlePress, !ignoresDoubleTap)
     .withTestId(props.testID ?? label)
-    .maxDuration(MAX_PRESS_DURATION_MS)
-    .maxDistance(MAX_PRESS_DISTANCE)
     .onBegin(() => changePressed(true))
-    .onStart(handlePress)
     .onFinalize(() => changePressed(false));
 
   return (

@@ -27,7 +27,7 @@ export function ControlHighlight({ control }: { control: GuideControl }) {
         testID={areaStyle ? `highlight-${control}` : 'highlight-control'}
         style={{ ...OUTLINE_STYLE, borderRadius: 999, ...areaStyle }}
       />
-      {!areaStyle && <GestureIndicator motion="tap" size={30} x="76%" y="80%" />}
+      {!areaStyle && <GestureIndicator motion="tap" size={28} x="90%" y="90%" />}
     </View>
   );
 }

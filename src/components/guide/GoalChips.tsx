@@ -70,7 +70,7 @@ export function GoalChips({ size, isOnBubble }: GoalChipsProps) {
       accessible
       role="img"
       aria-label={`${counter.count} of ${counter.total} done`}
-      className="flex-row"
+      className="flex-row flex-wrap justify-center"
       style={{ gap: dotSize / 3 }}
     >
       {createRange(counter.total).map((index) => (

@@ -4,7 +4,7 @@ import { resolveNotePlaceholders } from '../../domain/guide/guideText';
 import { getStepMessage } from '../../domain/guide/stepProgress';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useGuideStore, useSetting, useStores } from '../../hooks/useStores';
-import { fitText } from '../../theme/textFit';
+import { fitTextWithBreak } from '../../theme/textFit';
 import { colors, MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { AppText, Caption } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -43,12 +43,8 @@ function MessageText({
   height: number;
   maxFontSize: number;
 }) {
-  const fitMessage = (text: string) => ({ text, ...fitText(text, { width, height }, maxFontSize) });
-  const flowing = fitMessage(message);
   // A beginning reader follows more easily when the last sentence starts its own line.
-  const broken = fitMessage(message.replace(/^(.*[.!?]) /, '$1 \n'));
-  const { text, fontSize } =
-    broken.height <= flowing.height && broken.fontSize >= flowing.fontSize ? broken : flowing;
+  const { text, fontSize } = fitTextWithBreak(message, /^.*[.!?] /, { width, height }, maxFontSize);
   return (
     <View className="justify-center" style={{ width, height }}>
       <AppText testID="guide-message" size={fontSize} weight="semibold" color={colors.onBubble}>

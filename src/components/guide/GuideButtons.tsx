@@ -1,15 +1,8 @@
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useLayout } from '../../hooks/useLayout';
 import { useStores } from '../../hooks/useStores';
 import { PillButton } from '../common/PillButton';
 
-export function GuideButtons({
-  isOpenedByTap,
-  onOpenSettings,
-}: {
-  isOpenedByTap: boolean;
-  onOpenSettings(): void;
-}) {
+export function GuideButtons({ onOpenSettings }: { onOpenSettings(): void }) {
   const { restartGuide, skipGuide } = useStores().guide.getState();
   const size = useLayout().facade.buttonSize;
   return (
@@ -34,7 +27,7 @@ export function GuideButtons({
         testID="guide-skip"
         label="Skip"
         size={size}
-        isDisabled={useDoubleTapGuard(isOpenedByTap)}
+
         onPress={skipGuide}
       />
     </>

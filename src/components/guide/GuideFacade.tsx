@@ -110,6 +110,7 @@ function StackedArrangement({ buttons, transport }: ArrangementProps) {
   const top = facade.topBarY + facade.buttonSize + GAP;
   const displayHeight = clampNumber((facade.height - top) * 0.28, 68, 110);
   const bubbleHeight = Math.min(facade.height - top - displayHeight - 2 * GAP, 240);
+  const isLarge = contentWidth >= 700 && bubbleHeight >= 200;
   const mouseHeight = Math.min(bubbleHeight, contentWidth * 0.28);
   return (
     <>
@@ -120,14 +121,14 @@ function StackedArrangement({ buttons, transport }: ArrangementProps) {
         <View className="flex-row items-center justify-between">
           <GuideMouse height={mouseHeight} />
           <GuideBubble
-            variant="smallCard"
+            variant={isLarge ? 'card' : 'smallCard'}
             width={contentWidth - mouseHeight * MOUSE_ASPECT_RATIO - GAP}
             height={bubbleHeight}
           />
         </View>
         <View className="flex-row items-center" style={{ gap: GAP }}>
           <View className={transport ? 'flex-1' : 'flex-1 items-center'}>
-            {transport || <GoalChips size={40} isOnBubble={false} />}
+            {transport || (!isLarge && <GoalChips size={36} isOnBubble={false} />)}
           </View>
           <GuideDisplay width={Math.max(172, contentWidth * 0.4)} height={displayHeight} hasRoseWindow />
         </View>

@@ -1,6 +1,5 @@
 import { Text } from 'react-native';
-import { useGuidedToggle } from '../../hooks/useGuidedToggle';
-import { useMetronomeStore, useSetting } from '../../hooks/useStores';
+import { useIsGuideActive, useMetronomeStore, useSetting } from '../../hooks/useStores';
 import { colors, fonts } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { TouchButton } from '../common/TouchButton';
@@ -13,7 +12,8 @@ import { BeatDots } from './BeatDots';
 export function MetronomeControl({ isLarge, onOpenSheet }: { isLarge: boolean; onOpenSheet(): void }) {
   const bpm = useSetting('bpm');
   const isRunning = useMetronomeStore((state) => state.isRunning);
-  const toggleMetronome = useGuidedToggle(useMetronomeStore((state) => state.toggleMetronome));
+  const toggleMetronome = useMetronomeStore((state) => state.toggleMetronome);
+  const isGuideActive = useIsGuideActive();
   return (
     <PanelRecess>
       <PanelButton
@@ -24,6 +24,7 @@ export function MetronomeControl({ isLarge, onOpenSheet }: { isLarge: boolean; o
         focusable
         icon="metronome"
         isLit={isRunning}
+        ignoresDoubleTap={isGuideActive}
         onPress={toggleMetronome}
       >
         <ControlHighlight control="metronome" />

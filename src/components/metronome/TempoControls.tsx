@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { MAX_BPM, MIN_BPM } from '../../domain/metronome/limits';
 import { clampBpm } from '../../domain/metronome/tempo';
 import { useRepeatingPress } from '../../hooks/useRepeatingPress';
@@ -10,6 +10,10 @@ import { TrackSlider } from '../common/TrackSlider';
 import { TempoField } from './TempoField';
 
 const LARGE_STEP = 5;
+const STEP_BUTTONS = {
+  [1]: { testID: 'bpm-up', label: 'Faster', icon: 'plus' },
+  [-1]: { testID: 'bpm-down', label: 'Slower', icon: 'minus' },
+} as const;
 
 function TempoStepButton({ direction }: { direction: 1 | -1 }) {
   const { settings } = useStores();
@@ -21,10 +25,18 @@ function TempoStepButton({ direction }: { direction: 1 | -1 }) {
     () => changeTempo(1),
     () => changeTempo(LARGE_STEP),
   );
-  return direction > 0 ? (
-    <PillButton testID="bpm-up" label="Faster" icon="plus" isIconOnly size={56} {...pressProps} />
-  ) : (
-    <PillButton testID="bpm-down" label="Slower" icon="minus" isIconOnly size={56} {...pressProps} />
+  return (
+    <PillButton
+      {...STEP_BUTTONS[direction]}
+      isIconOnly
+      size={56}
+      onPress={pressProps.onPress}
+      onPressedChange={(isPressed) => {
+        // Leaving the field commits a typed tempo, so the step starts from it.
+        Keyboard.dismiss();
+        pressProps.onPressedChange(isPressed);
+      }}
+    />
   );
 }
 

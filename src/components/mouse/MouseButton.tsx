@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { TouchButton } from '../common/TouchButton';
 import { Light } from '../organ/Light';
 import { MouseArtwork } from './MouseArtwork';
@@ -10,18 +9,18 @@ const POSES = ['wave', 'listen', 'cheer'] as const;
 /** Pip listens while notes sound and cheers at a named chord. */
 export function MouseButton({
   size,
-  isOpenedByTap,
+
   onPress,
 }: {
   size: number;
-  isOpenedByTap: boolean;
+
   onPress(): void;
 }) {
   return (
     <TouchButton
       testID="guide-button"
       label="Open Pip's guide"
-      isDisabled={useDoubleTapGuard(isOpenedByTap)}
+
       onPress={onPress}
       className="overflow-hidden rounded-full border border-accent bg-control"
       style={{ width: size, height: size }}

@@ -33,7 +33,7 @@ export function ToastCard({
       >
         <Icon name={icon} size={24} color={isError ? colors.felt : colors.onBubbleCaption} />
         <View accessible role="alert" style={{ flexShrink: 1 }}>
-          <AppText size={14} weight="semibold" color={colors.onBubble} numberOfLines={1}>
+          <AppText size={14} weight="semibold" color={colors.onBubble} numberOfLines={2}>
             {title}
           </AppText>
           {detail && (

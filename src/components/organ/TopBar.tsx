@@ -13,6 +13,7 @@ export function TopBar({ children }: { children: ReactNode }) {
         left: sidePadding,
         right: sidePadding,
         height: facade.buttonSize,
+        pointerEvents: 'box-none',
         gap: isWide ? 10 : 6,
       }}
     >

@@ -16,7 +16,7 @@ export function DisplayPreview() {
   const roseSize = isShort || isNarrow ? 76 : 98;
   return (
     <FontScaleLimit value={1}>
-      <View className={`flex-row items-center justify-center gap-5 ${isShort ? 'py-2.5' : 'py-5'}`}>
+      <View className={`flex-row items-center justify-center gap-5 ${isShort ? 'py-1.5' : 'py-5'}`}>
         <View aria-hidden>
           <UnlitRose size={roseSize} />
           {[...PREVIEW_NOTES].map(getPitchClass).map((pitchClass) => (

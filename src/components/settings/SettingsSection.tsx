@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { colors } from '../../theme/tokens';
 import { AppText, Caption } from '../common/AppText';
 
@@ -24,9 +25,10 @@ interface SettingsRowProps {
 }
 
 export function SettingsRow({ title, description, hasDivider = false, children }: SettingsRowProps) {
+  const { isShort } = useLayout();
   return (
     <View
-      className={`flex-row flex-wrap items-center gap-3 border-cardBorder py-4 ${hasDivider ? 'border-t' : ''}`}
+      className={`flex-row flex-wrap items-center gap-3 border-cardBorder ${isShort ? 'py-2' : 'py-4'} ${hasDivider ? 'border-t' : ''}`}
     >
       <View accessible className="min-w-[170px] flex-1 gap-1">
         <AppText size={17} weight="semibold">

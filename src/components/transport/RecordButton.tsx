@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { formatDuration } from '../../domain/recording/timeFormat';
-import { useGuidedToggle } from '../../hooks/useGuidedToggle';
 import { useKeyframes } from '../../hooks/useKeyframes';
 import { useLayout } from '../../hooks/useLayout';
-import { useTransportStore } from '../../hooks/useStores';
+import { useIsGuideActive, useTransportStore } from '../../hooks/useStores';
 import { applyOpacity, colors } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -36,7 +35,8 @@ export function RecordButton() {
     ({ recState }) => recState === 'recording' || recState === 'overdubbing',
   );
   const isLoaded = useTransportStore((state) => state.loadedRecording !== null);
-  const toggleRecording = useGuidedToggle(useTransportStore((state) => state.toggleRecording));
+  const toggleRecording = useTransportStore((state) => state.toggleRecording);
+  const isGuideActive = useIsGuideActive();
   const pulseStyle = useKeyframes(PULSE, 1100);
   const label = isRecording ? 'Stop recording' : isLoaded ? 'Add layer' : 'Record';
   const showsLabel = !isRecording && isWide;
@@ -46,6 +46,8 @@ export function RecordButton() {
     <TouchButton
       testID="record-button"
       label={label}
+      // A double tap on stop must not start another take.
+      ignoresDoubleTap={isGuideActive || !isRecording}
       onPress={toggleRecording}
       className={`flex-row items-center gap-2 rounded-full border ${isRecording ? 'border-danger bg-dangerSurface' : 'border-controlBorder bg-control'}`}
       style={{

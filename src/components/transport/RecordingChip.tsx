@@ -1,15 +1,16 @@
 import { View } from 'react-native';
 import { getDurationMs } from '../../domain/recording/recording';
 import { formatDuration, formatNonZeroDuration } from '../../domain/recording/timeFormat';
-import { useGuidedToggle } from '../../hooks/useGuidedToggle';
 import { useLayout } from '../../hooks/useLayout';
-import { useStores, useTransportStore } from '../../hooks/useStores';
+import { useIsGuideActive, useStores, useTransportStore } from '../../hooks/useStores';
 import { colors, LAYER_COLORS } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { PillButton } from '../common/PillButton';
 import { TouchButton } from '../common/TouchButton';
 import { ControlHighlight } from '../guide/ControlHighlight';
+
+const TIME_MIN_CONTENT_WIDTH = 1060;
 
 function PlaybackTime({ durationMs }: { durationMs: number }) {
   const position = useTransportStore((state) => formatDuration(Math.min(state.positionMs, durationMs)));
@@ -40,9 +41,9 @@ function PlaybackProgress({ durationMs, color }: { durationMs: number; color: st
 
 /** The loaded recording. During an overdub it has no buttons, since the record button ends that. */
 export function RecordingChip({ canUnload }: { canUnload: boolean }) {
-  const { facade, isWide } = useLayout();
+  const { facade, isWide, contentWidth } = useLayout();
   const { togglePlayback, unloadRecording } = useStores().transport.getState();
-  const handlePlayPress = useGuidedToggle(togglePlayback);
+  const isGuideActive = useIsGuideActive();
   const recording = useTransportStore((state) => state.loadedRecording);
   const recState = useTransportStore((state) => state.recState);
   if (!recording) return null;
@@ -68,7 +69,8 @@ export function RecordingChip({ canUnload }: { canUnload: boolean }) {
           label={recState === 'playing' ? 'Stop playback' : 'Play'}
           className="p-1"
           style={{ width: facade.buttonSize, height: facade.buttonSize }}
-          onPress={handlePlayPress}
+          ignoresDoubleTap={isGuideActive}
+          onPress={togglePlayback}
         >
           <View className="flex-1 items-center justify-center rounded-full bg-accent">
             <Icon name={recState === 'playing' ? 'stop' : 'play'} size={24} color={colors.onAccent} />
@@ -81,7 +83,7 @@ export function RecordingChip({ canUnload }: { canUnload: boolean }) {
           <AppText size={isWide ? 13 : 12} weight="semibold" numberOfLines={1} style={{ flex: 1 }}>
             {isOverdubbing ? `Layer ${recording.layers.length + 1}` : recording.name}
           </AppText>
-          {isWide && <PlaybackTime durationMs={durationMs} />}
+          {contentWidth >= TIME_MIN_CONTENT_WIDTH && <PlaybackTime durationMs={durationMs} />}
         </View>
         <PlaybackProgress
           durationMs={durationMs}

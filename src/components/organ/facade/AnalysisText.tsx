@@ -49,7 +49,7 @@ export function AnalysisText({
         {members.length > 0 ? `${description} ·` : description}
         {members.map(({ name, pitchClass }, index) => (
           <Text key={index} style={[styles.member, { color: getNoteColor(pitchClass) }]}>
-            {` ${name}`}
+            {`${index === 0 && layout.areMembersOnOwnLine ? '\n' : ' '}${name}`}
           </Text>
         ))}
       </AppText>

@@ -10,6 +10,8 @@ import { PitchClassIndicator } from './PitchClassIndicator';
 
 const TEXT_PADDING = 5;
 const CORNER_RADIUS = 18;
+/** In a lower panel the longest labels need the corners that a round end would cut off. */
+const MIN_ROUND_END_HEIGHT = 80;
 
 /** The text takes the rose window's room when it does not fit beside it. */
 function HeldNotes({ width, height, roseSize }: { width: number; height: number; roseSize: number }) {
@@ -44,7 +46,7 @@ export const ChordDisplay = memo(function ChordDisplay({
   height,
   hasRoseWindow = false,
 }: ChordDisplayProps) {
-  const leftRadius = hasRoseWindow ? height / 2 : CORNER_RADIUS;
+  const leftRadius = hasRoseWindow && height > MIN_ROUND_END_HEIGHT ? height / 2 : CORNER_RADIUS;
   return (
     <View
       className="items-end justify-center border border-brass"

@@ -33,7 +33,7 @@ export function OrganFacade() {
           className="absolute inset-x-0 bottom-0 items-center justify-center"
           style={{ height: availableHeight, pointerEvents: 'none' }}
         >
-          <ChordDisplay width={displayWidth} height={availableHeight - 22} hasRoseWindow={!isNarrow} />
+          <ChordDisplay width={displayWidth} height={availableHeight - 22} hasRoseWindow />
         </View>
       </>
     );

@@ -1,5 +1,9 @@
 import { formatSecondLine, type Analysis } from '../../../domain/music/analyzeNotes';
-import { fitText, LINE_HEIGHT_RATIO } from '../../../theme/textFit';
+import { fitText, fitTextWithBreak, LINE_HEIGHT_RATIO } from '../../../theme/textFit';
+import { MIN_FONT_SIZE } from '../../../theme/tokens';
+
+/** Three lines at the smallest size. */
+const MAX_DETAIL_HEIGHT = 3 * MIN_FONT_SIZE * LINE_HEIGHT_RATIO;
 
 /** Splits the label into its large part and the smaller one: a note's octave digit or an interval's name. */
 function splitLabel({ kind, label }: Analysis) {
@@ -18,7 +22,12 @@ export function layOutAnalysis(analysis: Analysis, width: number, height: number
     maxDetailSize,
   );
   const detailHeight = height * (analysis.kind === 'chord' ? 0.45 : 0.26);
-  const detail = fitText(formatSecondLine(analysis), { width, height: detailHeight }, maxDetailSize);
+  const detail = fitTextWithBreak(
+    formatSecondLine(analysis),
+    /· /,
+    { width, height: detailHeight },
+    maxDetailSize,
+  );
   const labelHeight = height - interval.height - detail.height;
   const label = fitText(headline + octave, { width, height: labelHeight }, Math.min(48, height * 0.48));
   return {
@@ -30,7 +39,8 @@ export function layOutAnalysis(analysis: Analysis, width: number, height: number
     headlineSize: label.fontSize,
     intervalSize: interval.fontSize,
     detailSize: detail.fontSize,
-    isOverflowing: label.height > labelHeight,
+    areMembersOnOwnLine: detail.text.includes('\n'),
+    isOverflowing: label.height > labelHeight || detail.height > MAX_DETAIL_HEIGHT,
   };
 }
 

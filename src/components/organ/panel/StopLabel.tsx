@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { STOP_IDS } from '../../../domain/music/stopIds';
+import { useLayout } from '../../../hooks/useLayout';
 import { useSetting } from '../../../hooks/useStores';
 import { STOPS } from '../../../services/audio/stops';
 import { colors } from '../../../theme/tokens';
@@ -7,11 +8,15 @@ import { AppText, Caption } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 import { STOP_ICONS } from './stopIcons';
 
+const HINT_MIN_CONTENT_WIDTH = 620;
+
 export function StopLabel({ isLarge }: { isLarge: boolean }) {
   const stopId = useSetting('stopId');
   const { displayName, hint } = STOPS[stopId];
+  const { panel, contentWidth } = useLayout();
+  const showsHint = panel.variant !== 'compact' || contentWidth >= HINT_MIN_CONTENT_WIDTH;
   return (
-    <View accessible className="flex-1 gap-0.5">
+    <View accessible className="flex-1 gap-0.5 overflow-hidden">
       {isLarge && (
         <Caption
           color={colors.onWood}
@@ -23,9 +28,11 @@ export function StopLabel({ isLarge }: { isLarge: boolean }) {
           {displayName}
         </AppText>
       </View>
-      <AppText size={isLarge ? 14 : 12} color={colors.onWood}>
-        {hint}
-      </AppText>
+      {showsHint && (
+        <AppText size={isLarge ? 14 : 12} color={colors.onWood}>
+          {hint}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -69,12 +69,14 @@ export function createChordRule(keyIndices: readonly number[]): GoalRule {
         progress.acceptsBrokenChords ? progress.attemptedPitchClasses : getHeldPitchClasses(progress),
       );
       const missingKeyIndices = keyIndices.filter((keyIndex) => missing.includes(getPitchClass(keyIndex)));
+      // While a wrong key is down, the paws stay on all the right ones.
+      const hasExtra = findExtra(getHeldPitchClasses(progress)) !== undefined;
       return {
         keyIndices: missingKeyIndices,
         control: keyIndices.length === 2 ? 'display' : undefined,
         paw: progress.acceptsBrokenChords
           ? { motion: 'tap', keyIndices: missingKeyIndices.slice(0, 1) }
-          : { motion: 'hold', keyIndices: missingKeyIndices },
+          : { motion: 'hold', keyIndices: hasExtra ? keyIndices : missingKeyIndices },
         noteChips: goalPitchClasses.map((pitchClass) => ({
           pitchClass,
           isFilled: !missing.includes(pitchClass),
