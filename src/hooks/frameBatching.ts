@@ -3,10 +3,13 @@ import type { StoreApi } from 'zustand';
 export type ReadonlyStore<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
 
 /**
- * Returns a view of `store` that reports the first change at once and any further ones once a frame. Each
+ * Returns a view of `store` that reports changes once a frame, and the first one at once if `isUrgent`. Each
  * finger of a chord arrives as its own event, and its note must not wait for one render per earlier finger.
  */
-export function batchByFrame<State>(store: StoreApi<State>): ReadonlyStore<State> {
+export function batchByFrame<State>(
+  store: StoreApi<State>,
+  { isUrgent } = { isUrgent: false },
+): ReadonlyStore<State> {
   const listeners = new Set<(state: State, previousState: State) => void>();
   let reportedState = store.getState();
   let isFramePending = false;
@@ -25,7 +28,7 @@ export function batchByFrame<State>(store: StoreApi<State>): ReadonlyStore<State
       isFramePending = false;
       reportChange();
     });
-    reportChange();
+    if (isUrgent) reportChange();
   });
 
   return {

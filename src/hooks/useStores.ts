@@ -8,7 +8,7 @@ import { createLightLevelsStore } from './lightLevels';
 
 /** Adds what only the views need, such as per-frame views of the stores that change with every note. */
 export function createStoresContextValue(stores: Stores) {
-  const keyboardView = batchByFrame(stores.keyboard);
+  const keyboardView = batchByFrame(stores.keyboard, { isUrgent: true });
   const sequencerView = batchByFrame(stores.sequencer);
   const doubleTapFilter = createDoubleTapFilter(() => performance.now());
   stores.keyboard.subscribe(doubleTapFilter.forgetTap);

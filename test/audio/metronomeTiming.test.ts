@@ -6,7 +6,9 @@ import { renderEngine } from './helpers/renderEngine';
 import { findOnsetTimes, getExcerpt } from './helpers/signal';
 
 async function renderOnsetTimes(seconds, startSound) {
-  const audio = await renderEngine(seconds, [[0, (audioEngine) => startSound(createStores({ ...createFakeServices(), audioEngine }))]]);
+  const audio = await renderEngine(seconds, [
+    [0, (audioEngine) => startSound(createStores({ ...createFakeServices(), audioEngine }))],
+  ]);
   return findOnsetTimes(getExcerpt(audio));
 }
 
@@ -16,7 +18,9 @@ it('acceptance check 7: renders 8 clicks in 4 s at 120 BPM, each within 1 ms', a
     return metronome.getState().toggleMetronome();
   });
   expect(onsetTimes).toHaveLength(8);
-  onsetTimes.forEach((time, index) => expect(Math.abs(time - onsetTimes[0] - index * 0.5)).toBeLessThan(0.001));
+  onsetTimes.forEach((time, index) =>
+    expect(Math.abs(time - onsetTimes[0] - index * 0.5)).toBeLessThan(0.001),
+  );
 });
 
 it('renders the first note of a recording within 1 ms of its time', async () => {

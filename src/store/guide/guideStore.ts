@@ -50,7 +50,10 @@ export function createGuideStore(dependencies: GuideDependencies): StoreApi<Guid
           deadlineMs - performance.now(),
         );
       }
-      set({ status: 'active', stepIndex, progress, cue: getStepCue(getGuideStep(stepIndex), progress) });
+      const cue = getStepCue(getGuideStep(stepIndex), progress);
+      // An unchanged cue keeps its identity, so a key press does not render the highlights again.
+      const isCueUnchanged = JSON.stringify(cue) === JSON.stringify(get().cue);
+      set({ status: 'active', stepIndex, progress, cue: isCueUnchanged ? get().cue : cue });
     }
 
     function handleInput(input: GuideInput) {
