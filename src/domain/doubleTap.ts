@@ -8,7 +8,7 @@ interface Tap extends Point {
 }
 
 /**
- * Children often tap twice. The second tap must not press whatever the first one brought under the finger,
+ * Children often tap twice. The second tap must not press a target that the first one put under the finger,
  * such as a dialog's Delete or the next screen's record button.
  */
 export function createDoubleTapFilter(getTimeMs: () => number) {

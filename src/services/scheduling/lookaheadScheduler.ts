@@ -6,7 +6,7 @@ const LOOKAHEAD_SECONDS = 0.15;
 /** The time between a request to start and its first sound, so that this sound is not already late. */
 export const START_DELAY_SECONDS = 0.03;
 
-/** Schedules whatever is due before `horizon`. Both times are in seconds on the audio clock. */
+/** Schedules the events that are due before `horizon`. Both times are in seconds on the audio clock. */
 export type SchedulerTask = (now: number, horizon: number) => void;
 
 export interface LookaheadScheduler {
